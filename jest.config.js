@@ -1,0 +1,56 @@
+const PUBLISHED_AS_MODULES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'kysely',
+  '@noble',
+  'hono',
+  '@hono',
+  'd3-',
+  'internmap',
+  'fast-check',
+  'pure-rand',
+  'read-excel-file',
+  'write-excel-file',
+];
+
+const shared = {
+  roots: ['<rootDir>/src', '<rootDir>/server', '<rootDir>/scripts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!(${PUBLISHED_AS_MODULES.join('|')}))`],
+};
+
+/** `*.test.tsx` runs as a phone would, once for each platform. `*.ios.test.tsx` and `*.android.test.tsx` run on one. */
+function phone(platform, other) {
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    testPathIgnorePatterns: [`\\.${other}\\.test\\.tsx$`],
+    resolver: 'react-native-reanimated/jest/resolver',
+    moduleNameMapper: {
+      ...shared.moduleNameMapper,
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    setupFilesAfterEnv: ['<rootDir>/src/testing/phone/setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      transform: {
+        '\\.m?[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+      },
+    },
+    phone('ios', 'android'),
+    phone('android', 'ios'),
+  ],
+};

@@ -1,0 +1,18 @@
+import { existsSync } from 'node:fs';
+
+import { aptInstall, fail, findProgram } from './programs.mjs';
+
+const CHROME_ON_MACOS = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
+
+/** How to launch the browser that tests and benchmarks drive. It is installed if it is missing. */
+export function chromiumOptions(): { executablePath: string; args: string[] } {
+  const executablePath =
+    process.env.CHROMIUM ??
+    findProgram('chromium', 'chromium-browser', 'google-chrome') ??
+    (existsSync(CHROME_ON_MACOS) ? CHROME_ON_MACOS : aptInstall('chromium')) ??
+    fail('Chromium is missing. Install it (Debian: apt-get install chromium), or set CHROMIUM to its path.');
+  return {
+    executablePath,
+    args: ['--disable-quic', '--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
+  };
+}
