@@ -1,0 +1,122 @@
+import { sql } from 'kysely';
+
+import { groupBy, inListedOrder } from '../domain/lists';
+import type { FruitColor, PlantStatus } from '../domain/vocabulary';
+import type { Db } from '../store/database';
+
+export interface GardenPlant {
+  id: string;
+  label: string;
+  regionId: string | null;
+  /** Its place in its region, counted from 0 without gaps. */
+  walkOrder: number;
+  status: PlantStatus;
+  died: 0 | 1;
+  pooled: 0 | 1;
+  varietyId: string;
+  varietyName: string;
+  fruitColor: FruitColor | null;
+  /** The folded label and variety name, a line each. */
+  searchKey: string;
+  harvests: number | null;
+  grams: number | null;
+  fruit: number | null;
+  /** Its latest photo. */
+  photoId: string | null;
+}
+
+export interface GardenRegion {
+  /** Null for Unassigned. */
+  id: string | null;
+  name: string;
+  plants: GardenPlant[];
+}
+
+export const UNASSIGNED = 'Unassigned';
+
+type OrderOf = (of: 'plants' | 'regions', regionId: string | null) => string[];
+
+/** Twin seasons or regions each bring an order. The latest leads, and the others place what it doesn't list. */
+async function orderings(db: Db, seasonId: string): Promise<OrderOf> {
+  const rows = await db
+    .selectFrom('ordering')
+    .select(['of', 'regionId', 'ids'])
+    .where('seasonId', '=', seasonId)
+    .orderBy('updatedAt', 'desc')
+    .orderBy('id')
+    .execute();
+  const byScope = groupBy(rows, (row) => `${row.of}/${row.regionId}`);
+  return (of, regionId) =>
+    (byScope.get(`${of}/${regionId}`) ?? []).flatMap((row) => JSON.parse(row.ids) as string[]);
+}
+
+async function orderedRegions(
+  db: Db,
+  seasonId: string,
+  orderOf: OrderOf,
+): Promise<{ id: string; name: string }[]> {
+  const rows = await db
+    .selectFrom('region')
+    .select(['id', 'name'])
+    .where('seasonId', '=', seasonId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  return inListedOrder(rows, orderOf('regions', null));
+}
+
+/** A season's regions in walk order. */
+export async function regions(db: Db, seasonId: string): Promise<{ id: string; name: string }[]> {
+  return orderedRegions(db, seasonId, await orderings(db, seasonId));
+}
+
+/** Every region of a season with every plant, archived and pooled ones too, in walk order. Unassigned is last. */
+export async function garden(db: Db, seasonId: string): Promise<GardenRegion[]> {
+  const orderOf = await orderings(db, seasonId);
+  const named = await orderedRegions(db, seasonId, orderOf);
+  const plants = await db
+    .selectFrom('plant')
+    .innerJoin('variety', 'variety.id', 'plant.varietyId')
+    .leftJoin('plantTotal', 'plantTotal.plantId', 'plant.id')
+    .select([
+      'plant.id',
+      'label',
+      'regionId',
+      'status',
+      'died',
+      'pooled',
+      'varietyId',
+      'fruitColor',
+      'harvests',
+      'grams',
+      'fruit',
+    ])
+    .select((eb) => [
+      'variety.name as varietyName',
+      sql<string>`labelKey || char(10) || nameKey`.as('searchKey'),
+      eb
+        .selectFrom('media')
+        .select('media.id')
+        .whereRef('ownerId', '=', 'plant.id')
+        .where('kind', '=', 'photo')
+        .orderBy('media.date', 'desc')
+        .orderBy('media.createdAt', 'desc')
+        .limit(1)
+        .as('photoId'),
+    ])
+    .where('seasonId', '=', seasonId)
+    .orderBy('plant.createdAt')
+    .orderBy('plant.id')
+    .execute();
+  const known = new Set<string | null>(named.map((region) => region.id));
+  const byRegion = groupBy(plants, ({ regionId }) => (known.has(regionId) ? regionId : null));
+  return [...named, { id: null, name: UNASSIGNED }].map(({ id, name }) => ({
+    id,
+    name,
+    plants: inListedOrder(byRegion.get(id) ?? [], orderOf('plants', id)).map((plant, walkOrder) => ({
+      ...plant,
+      regionId: id,
+      walkOrder,
+    })),
+  }));
+}

@@ -1,0 +1,62 @@
+import { nextLabel } from '../domain/labels';
+import { foldName } from '../domain/names';
+import type { FruitColor } from '../domain/vocabulary';
+import type { Db } from '../store/database';
+import type { Shown } from '../store/schema';
+import { regions } from './garden';
+import type { Season } from './seasons';
+
+export interface PlantDetail extends Shown<'plant'> {
+  varietyName: string;
+  fruitColor: FruitColor | null;
+  regionName: string | null;
+  season: Season;
+}
+
+export async function plantDetail(db: Db, id: string): Promise<PlantDetail | null> {
+  const plant = await db
+    .selectFrom('plant')
+    .innerJoin('variety', 'variety.id', 'plant.varietyId')
+    .leftJoin('region', 'region.id', 'plant.regionId')
+    .selectAll('plant')
+    .select(['variety.name as varietyName', 'fruitColor', 'region.name as regionName'])
+    .where('plant.id', '=', id)
+    .executeTakeFirst();
+  const season =
+    plant && (await db.selectFrom('season').selectAll().where('id', '=', plant.seasonId).executeTakeFirst());
+  return plant && season
+    ? { ...plant, regionId: plant.regionName === null ? null : plant.regionId, season }
+    : null;
+}
+
+/** Where a new plant most likely goes: the next label, and the region and day of the plant added last. */
+export async function newPlantDefaults(
+  db: Db,
+  seasonId: string,
+): Promise<Pick<PlantDetail, 'label' | 'regionId' | 'transplantDate'>> {
+  const plants = await db
+    .selectFrom('plant')
+    .select(['label', 'regionId', 'transplantDate'])
+    .where('seasonId', '=', seasonId)
+    .where('pooled', '=', 0)
+    .orderBy('createdAt', 'desc')
+    .execute();
+  const places = await regions(db, seasonId);
+  const last = plants[0];
+  const region = last ? places.find(({ id }) => id === last.regionId) : places[0];
+  return {
+    label: nextLabel(plants.map((plant) => plant.label)),
+    regionId: region?.id ?? null,
+    transplantDate: last?.transplantDate ?? null,
+  };
+}
+
+export function seedLotChoices(db: Db, varietyName: string): Promise<Shown<'seedLot'>[]> {
+  return db
+    .selectFrom('seedLot')
+    .innerJoin('variety', 'variety.id', 'varietyId')
+    .selectAll('seedLot')
+    .where('nameKey', '=', foldName(varietyName))
+    .orderBy('yearPacked', 'desc')
+    .execute();
+}

@@ -1,0 +1,18 @@
+import type { FruitColor } from '../domain/vocabulary';
+import type { Db } from '../store/database';
+
+export interface VarietyName {
+  id: string;
+  name: string;
+  nameKey: string;
+  fruitColor: FruitColor | null;
+}
+
+/** The grower's varieties in order of name: all of them, or those with a plant in one season. */
+export function varietyNames(db: Db, seasonId?: string): Promise<VarietyName[]> {
+  const all = db.selectFrom('variety').select(['id', 'name', 'nameKey', 'fruitColor']).orderBy('sortKey');
+  if (seasonId === undefined) return all.execute();
+  return all
+    .where('id', 'in', db.selectFrom('plant').select('varietyId').where('seasonId', '=', seasonId))
+    .execute();
+}

@@ -1,0 +1,76 @@
+import { type Generated, sql } from 'kysely';
+
+import { type Db, runAll } from './database';
+
+/** The stored format. Every other table is the read model, which is rebuilt from `record`. */
+export interface LocalTables {
+  record: {
+    rowid: Generated<number>;
+    tbl: string;
+    id: string;
+    updatedAt: number;
+    deleted: 0 | 1;
+    payload: string;
+    /** When this device stored this version, by its own clock. */
+    storedAt: number;
+    /** Not yet sent to the grower's cloud. */
+    queued: 0 | 1;
+    hidden: 0 | 1;
+    parentId: string | null;
+    varietyId: string | null;
+    deletedWith: string | null;
+  };
+  /** Versions that lost to another device's, kept so that they can be restored. */
+  replaced: {
+    tbl: string;
+    id: string;
+    updatedAt: number;
+    deleted: 0 | 1;
+    payload: string;
+    replacedAt: number;
+  };
+  /** This device's own settings and drafts, as JSON. They never sync. */
+  setting: { key: string; value: string };
+  /** The sync batches that this device has applied. */
+  appliedBatch: { name: string };
+}
+
+/** Step N takes the database from `user_version` N to N + 1. A released step never changes. */
+const STEPS: readonly (readonly string[])[] = [
+  [
+    `create table record (
+      tbl text not null, id text not null, updatedAt integer not null, deleted integer not null,
+      payload text not null, storedAt integer not null, queued integer not null, hidden integer not null,
+      parentId text, varietyId text, deletedWith text, primary key (id, tbl))`,
+    'create index record_table on record (tbl)',
+    'create index record_parent on record (parentId, deleted) where parentId is not null',
+    'create index record_variety on record (varietyId, deleted) where varietyId is not null',
+    'create index record_deleted_with on record (deletedWith) where deletedWith is not null',
+    'create index record_tombstone on record (storedAt) where deleted = 1',
+    'create index record_queued on record (queued) where queued = 1',
+    `create table replaced (
+      tbl text not null, id text not null, updatedAt integer not null, deleted integer not null,
+      payload text not null, replacedAt integer not null)`,
+    'create index replaced_when on replaced (replacedAt)',
+    'create table setting (key text primary key, value text not null)',
+    'create table appliedBatch (name text primary key)',
+  ],
+];
+
+export class NewerDatabase extends Error {
+  constructor() {
+    super(
+      'This journal was last opened by a newer version of the app. Update the app to open it. Nothing has been changed.',
+    );
+  }
+}
+
+export async function migrate(db: Db): Promise<void> {
+  const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
+  const version = rows[0]?.user_version ?? 0;
+  if (version > STEPS.length) throw new NewerDatabase();
+  if (version === STEPS.length) return;
+  await db
+    .transaction()
+    .execute((trx) => runAll(trx, [...STEPS.slice(version).flat(), `pragma user_version = ${STEPS.length}`]));
+}

@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+
+import { type Db, listOf } from './database';
+
+/** The sums of one plant's harvests. Every larger total adds these up, so ten seasons sum as fast as one. */
+export interface PlantTotal {
+  plantId: string;
+  harvests: number;
+  /** Null when none was weighed, and likewise `fruit` when none was counted. */
+  grams: number | null;
+  fruit: number | null;
+  unweighed: number;
+  uncounted: number;
+  /** Of the harvests that have both figures, which alone give an average fruit. */
+  pairedGrams: number | null;
+  pairedFruit: number | null;
+  heaviestFruitG: number | null;
+}
+
+const SUMS: Record<keyof PlantTotal, string> = {
+  plantId: 'plantId',
+  harvests: 'count(*)',
+  grams: 'sum(totalWeightG)',
+  fruit: 'sum(fruitCount)',
+  unweighed: 'count(*) - count(totalWeightG)',
+  uncounted: 'count(*) - count(fruitCount)',
+  pairedGrams: 'sum(totalWeightG) filter (where fruitCount is not null)',
+  pairedFruit: 'sum(fruitCount) filter (where totalWeightG is not null)',
+  heaviestFruitG: 'max(heaviestFruitG)',
+};
+
+export const PLANT_TOTAL_TABLE = `create table plantTotal (${Object.keys(SUMS).join(', ')}, primary key (plantId)) without rowid`;
+
+export async function refreshPlantTotals(db: Db, plantIds: ReadonlySet<string>): Promise<void> {
+  await db.deleteFrom('plantTotal').where('plantId', 'in', listOf(plantIds)).execute();
+  await sql`insert into plantTotal select ${sql.raw(Object.values(SUMS).join(', '))}
+    from harvest where plantId in ${listOf(plantIds)} group by plantId`.execute(db);
+}

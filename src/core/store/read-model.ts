@@ -1,0 +1,107 @@
+import { sql } from 'kysely';
+import * as v from 'valibot';
+
+import { chunks, groupBy } from '../domain/lists';
+import { type Db, listOf, replaceRows } from './database';
+import { refreshPlantTotals } from './plant-totals';
+import { allRows, ROWS_PER_STATEMENT } from './records';
+import type { Payload, StoredRow } from './row';
+import { type AnyTable, tables } from './tables';
+import { type Aliases, canonicalIn, loadAliases, mergeTwins, type Reading } from './twins';
+
+/** The fields that can name a record which has twins. */
+const ALIASED_FIELDS = ['seasonId', 'varietyId', 'regionId', 'ownerId'];
+
+export function columnsOf(table: AnyTable): string[] {
+  return ['id', 'updatedAt', ...table.fieldNames, ...Object.keys(table.derived ?? {})];
+}
+
+/** A row's payload as the grower sees it, which is also what an edit starts from. */
+export function shownPayload(row: StoredRow): Payload {
+  if (!row.deleted) return row.payload;
+  const { deletedWith, ...payload } = row.payload;
+  return deletedWith ? payload : { ...payload, ...tables.get(row.table)?.whenHeld };
+}
+
+/** A row that lacks a required field doesn't show. It is still kept and passed on. */
+function read(table: AnyTable, rows: readonly StoredRow[]): Reading[] {
+  return rows.flatMap((row) => {
+    const parsed = row.hidden ? null : v.safeParse(table.schema, shownPayload(row));
+    return parsed?.success ? [{ id: row.id, updatedAt: row.updatedAt, fields: parsed.output }] : [];
+  });
+}
+
+async function show(
+  db: Db,
+  name: string,
+  table: AnyTable,
+  readings: Reading[],
+  aliases: Aliases,
+): Promise<void> {
+  const canonical = canonicalIn(aliases);
+  const derivations = Object.values(table.derived ?? {});
+  for (const part of chunks(readings, ROWS_PER_STATEMENT)) {
+    const values = part.map(({ id, updatedAt, fields }) => [
+      id,
+      updatedAt,
+      ...table.fieldNames.map((field) => {
+        const value = fields[field];
+        return typeof value === 'string' && ALIASED_FIELDS.includes(field) ? canonical(value) : value;
+      }),
+      ...derivations.map((derive) => derive(fields)),
+    ]);
+    await replaceRows(db, name, columnsOf(table), values);
+  }
+}
+
+async function refreshRows(
+  db: Db,
+  name: string,
+  table: AnyTable,
+  rows: StoredRow[],
+  aliases: Aliases,
+): Promise<void> {
+  const readings = read(table, rows);
+  const removal = sql`delete from ${sql.id(name)} where id in ${listOf(rows.map((row) => row.id))}`;
+  if (name !== 'harvest') {
+    await removal.execute(db);
+    return show(db, name, table, readings, aliases);
+  }
+  const removed = await sql<Payload>`${removal} returning plantId`.execute(db);
+  await show(db, name, table, readings, aliases);
+  const harvests = [...removed.rows, ...readings.map(({ fields }) => fields)];
+  await refreshPlantTotals(db, new Set(harvests.map(({ plantId }) => String(plantId))));
+}
+
+/** Twins can only be found by looking at the whole table. Those tables are small. */
+async function refreshTwinned(db: Db, name: string, table: AnyTable, aliases: Aliases): Promise<void> {
+  const readings: Reading[] = [];
+  for await (const page of allRows(db, name)) {
+    for (const { id } of page) aliases.delete(id);
+    readings.push(...read(table, page));
+  }
+  await sql`delete from ${sql.id(name)}`.execute(db);
+  await show(db, name, table, mergeTwins(table, readings, aliases), aliases);
+}
+
+/** Brings the tables that queries read into line with rows that have just been stored. */
+export async function refreshReadModel(db: Db, changed: Iterable<StoredRow>): Promise<void> {
+  const changedIn = groupBy(changed, (row) => row.table);
+  const before = await loadAliases(db);
+  const aliases = new Map(before);
+  const regrouped = (): boolean =>
+    aliases.size !== before.size || [...aliases].some(([id, to]) => before.get(id) !== to);
+
+  for (const [name, table] of tables) {
+    const rows = changedIn.get(name);
+    const repoint = table.fieldNames.some((field) => ALIASED_FIELDS.includes(field)) && regrouped();
+    if (table.twinKey && (rows || repoint)) await refreshTwinned(db, name, table, aliases);
+    else if (repoint)
+      for await (const page of allRows(db, name)) await refreshRows(db, name, table, page, aliases);
+    else if (rows) await refreshRows(db, name, table, rows, aliases);
+  }
+  if (regrouped()) {
+    await db.deleteFrom('alias').execute();
+    await replaceRows(db, 'alias', ['id', 'canonicalId'], [...aliases]);
+  }
+}

@@ -1,0 +1,8 @@
+import { defineTable, field } from '../table';
+
+/** One row for each install's first use, and one for each store's subscription, so that none erases another. */
+export const entitlement = defineTable({
+  firstUseDate: field.optionalText,
+  store: field.optionalText,
+  subscribedUntil: field.optionalText,
+});
