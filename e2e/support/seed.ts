@@ -1,0 +1,61 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { nodeSqlite } from '../../src/testing/node-sqlite';
+import { type TestJournal, testJournal } from '../../src/testing/test-journal';
+
+/** Fills a journal under Node, through the real commands, and returns its database file. */
+export async function buildDatabase<Value>(
+  fill: (journal: TestJournal) => Promise<Value>,
+): Promise<{ bytes: Buffer; value: Value }> {
+  const folder = mkdtempSync(join(tmpdir(), 'tomato-journal-'));
+  const path = join(folder, 'journal.db');
+  const sqlite = nodeSqlite(path);
+  await sqlite.query('pragma synchronous = off', []);
+  const value = await fill(await testJournal({ sqlite, now: Date.now() - 60_000 }));
+  await sqlite.close();
+  const bytes = readFileSync(path);
+  rmSync(folder, { recursive: true });
+  return { bytes, value };
+}
+
+/**
+ * Puts a database file in place of the browser's, so the app needs no way in for tests. expo-sqlite keeps each
+ * database in a file of its pool, behind a 4,096-byte header that starts with the database's path.
+ */
+export async function installDatabase(page: Page, bytes: Buffer): Promise<void> {
+  await page.goto('/');
+  await page.getByRole('heading').first().waitFor();
+  await page.goto('/icon-192.png');
+  await page.evaluate(async (base64) => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    for await (const handle of pool.values()) {
+      if (handle.kind !== 'file') continue;
+      const header = await (await handle.getFile()).slice(0, 4096).arrayBuffer();
+      if (!new TextDecoder().decode(header).includes('journal.db\0')) continue;
+      // The app's worker may take a moment to let go of the file.
+      let writer = null;
+      while (!(writer = await handle.createWritable().catch(() => null)))
+        await new Promise((resolve) => setTimeout(resolve, 50));
+      await writer.write(
+        new Blob([header, Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))]),
+      );
+      return writer.close();
+    }
+    throw new Error('The app made no database');
+  }, bytes.toString('base64'));
+}
+
+/** Opens the app, at the Garden, on a journal that `fill` has filled. Returns what `fill` returns. */
+export async function seed<Value>(
+  page: Page,
+  fill: (journal: TestJournal) => Promise<Value>,
+): Promise<Value> {
+  const { bytes, value } = await buildDatabase(fill);
+  await installDatabase(page, bytes);
+  await page.goto('/');
+  return value;
+}

@@ -1,0 +1,1 @@
+export { YieldsScreen as default } from '@/features/yields/yields-screen';

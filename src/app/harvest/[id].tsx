@@ -1,0 +1,1 @@
+export { EditHarvestScreen as default } from '@/features/harvests/harvest-logger';

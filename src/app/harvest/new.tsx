@@ -1,0 +1,1 @@
+export { LogHarvestScreen as default } from '@/features/harvests/harvest-logger';

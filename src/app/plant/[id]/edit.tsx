@@ -1,0 +1,1 @@
+export { EditPlantScreen as default } from '@/features/plants/plant-editor';

@@ -1,0 +1,1 @@
+export { EditSeasonScreen as default } from '@/features/seasons/season-editor';

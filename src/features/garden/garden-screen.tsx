@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Fence from 'lucide-react-native/icons/fence';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { countOf } from '@/core/domain/numbers';
+import { garden } from '@/core/queries/garden';
+import type { Season } from '@/core/queries/seasons';
+import { Button, IconButton } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Column, Row } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { Menu } from '@/ui/menu';
+import { SearchField } from '@/ui/search-field';
+import { space } from '@/ui/tokens';
+
+import { BackupReminder } from '../backup/backup-reminder';
+import { ArchivedNotice } from '../shell/archived-notice';
+import { SeasonSwitcher } from '../shell/season-switcher';
+import { withSeason } from '../shell/with-season';
+import { TabScreen } from '../shell/tab-screen';
+import { useEdit } from '../shell/use-edit';
+import { useLive } from '../shell/use-live';
+import { FreeYearNotice } from '../subscription/free-year-notice';
+import { type GardenItem, gardenItems } from './garden-items';
+import { PlantRow } from './plant-row';
+import { RegionHeading } from './region-heading';
+
+const renderItem = ({ item }: { item: GardenItem }): ReactElement =>
+  item.type === 'plant' ? (
+    <PlantRow plant={item.plant} />
+  ) : (
+    <RegionHeading name={item.name} plants={item.plants} />
+  );
+const keyOf = (item: GardenItem): string => item.key;
+const typeOf = (item: GardenItem): string => item.type;
+
+export const GardenScreen = withSeason(function Garden({ season }: { season: Season }): ReactElement {
+  const regions = useLive(garden, season.id);
+  const edit = useEdit(season);
+  const [search, setSearch] = useState('');
+  const [showArchived, setShowArchived] = useState(false);
+  const items = useMemo(
+    () => gardenItems(regions ?? [], search, showArchived),
+    [regions, search, showArchived],
+  );
+  const plants = regions?.flatMap((region) => region.plants) ?? [];
+  const archived = plants.filter((plant) => plant.status === 'archived').length;
+  const archivedLabel = `${showArchived ? 'Hide' : 'Show'} ${countOf(archived, 'archived plant')}`;
+  const toggleArchived = (): void => setShowArchived(!showArchived);
+
+  const empty = search ? (
+    <EmptyState title="No plant matches" message="Search looks at labels and variety names in this season." />
+  ) : archived > 0 ? (
+    <EmptyState title="Every plant is archived" message="They still count in your yields." />
+  ) : (
+    <EmptyState title="Add your first plant" message="Add plants in the order that you walk the garden." />
+  );
+
+  return (
+    <TabScreen
+      title="Garden"
+      scroll={false}
+      actions={<SeasonSwitcher season={season} />}
+      footer={
+        <Button
+          kind="primary"
+          label="Add plant"
+          icon={Plus}
+          onPress={() => edit(() => router.push('/plant/new'))}
+        />
+      }
+    >
+      <Row gap="xs" style={{ paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.xs }}>
+        <Column grow style={{ marginRight: space.xs }}>
+          <SearchField label="Search plants" value={search} onChange={setSearch} />
+        </Column>
+        <IconButton
+          label="Season journal"
+          icon={NotebookPen}
+          onPress={() => router.push(`/journal?seasonId=${season.id}`)}
+        />
+        <Menu
+          label="Garden actions"
+          items={[
+            plants.length > 0 && {
+              label: 'Reorder plants',
+              icon: ArrowUpDown,
+              onPress: () => edit(() => router.push('/reorder')),
+            },
+            { label: 'Manage regions', icon: Fence, onPress: () => router.push('/regions') },
+            archived > 0 && { label: archivedLabel, icon: Archive, onPress: toggleArchived },
+          ]}
+        />
+      </Row>
+      {regions && (
+        <List
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          ListHeaderComponent={
+            <Column gap="sm">
+              <ArchivedNotice season={season} />
+              <FreeYearNotice />
+              <BackupReminder />
+            </Column>
+          }
+          ListEmptyComponent={empty}
+          ListFooterComponent={
+            archived > 0 && !search ? (
+              <Button kind="quiet" label={archivedLabel} icon={Archive} onPress={toggleArchived} />
+            ) : null
+          }
+        />
+      )}
+    </TabScreen>
+  );
+});

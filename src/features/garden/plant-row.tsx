@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { memo, type ReactElement } from 'react';
+
+import type { GardenPlant } from '@/core/queries/garden';
+import { IconButton } from '@/ui/button';
+import { ListRow } from '@/ui/list-row';
+
+import { PlantPicture } from '../photos/plant-picture';
+import { useWeigh } from '../shell/preferences';
+import { useSeason } from '../shell/standing';
+import { useEdit } from '../shell/use-edit';
+import { statusWords } from './plant-status';
+
+export const PlantRow = memo(function PlantRow({ plant }: { plant: GardenPlant }): ReactElement {
+  const weigh = useWeigh();
+  const edit = useEdit(useSeason());
+  return (
+    <ListRow
+      title={plant.label}
+      detail={[!plant.pooled && plant.varietyName, statusWords(plant)].filter(Boolean).join(' · ')}
+      value={plant.harvests ? weigh(plant.grams) : null}
+      leading={<PlantPicture photoId={plant.photoId} fruitColor={plant.fruitColor} />}
+      onPress={() => router.push(`/plant/${plant.id}`)}
+      onLongPress={() => edit(() => router.push('/reorder'))}
+      trailing={
+        <IconButton
+          washed
+          label={`Log harvest for ${plant.label}`}
+          icon={ShoppingBasket}
+          onPress={() => edit(() => router.push(`/harvest/new?plantId=${plant.id}`))}
+        />
+      }
+    />
+  );
+});

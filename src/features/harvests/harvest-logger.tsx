@@ -1,0 +1,125 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Share from 'lucide-react-native/icons/share-2';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { deleteHarvest, editHarvest, logHarvest } from '@/core/commands/harvests';
+import { harvestDateWarning } from '@/core/domain/harvest';
+import { isDate } from '@/core/domain/dates';
+import { formatWeight } from '@/core/domain/weight';
+import { harvestById, type LoggedHarvest } from '@/core/queries/harvests';
+import { type PlantDetail, plantDetail } from '@/core/queries/plants';
+import { IconButton } from '@/ui/button';
+import { DateField } from '@/ui/date-field';
+import { goBack } from '@/ui/go-back';
+import { Notice } from '@/ui/notice';
+import { Fold } from '@/ui/section';
+import { TextField } from '@/ui/text-field';
+
+import { ArchivedNotice } from '../shell/archived-notice';
+import { FormScreen } from '../shell/form-screen';
+import { withoutRecord } from '../shell/missing-screen';
+import { useWeightUnit } from '../shell/preferences';
+import { useJournal } from '../shell/services';
+import { useForm } from '../shell/use-form';
+import { useLive } from '../shell/use-live';
+import { toastWithUndo, useRun } from '../shell/use-run';
+import {
+  blankHarvest,
+  harvestChanges,
+  harvestInput,
+  type HarvestValues,
+  harvestValues,
+} from './harvest-values';
+import { WeightField } from './weight-field';
+
+function HarvestForm({ plant, harvest }: { plant: PlantDetail; harvest?: LoggedHarvest }): ReactElement {
+  const journal = useJournal();
+  const unit = useWeightUnit();
+  const run = useRun();
+  const form = useForm<HarvestValues, string | void>({
+    initial: harvest ? harvestValues(harvest, unit) : blankHarvest(journal.today()),
+    save: (values, changed) =>
+      harvest
+        ? journal.run(editHarvest, { id: harvest.id, ...harvestChanges(values, changed, unit) })
+        : journal.run(logHarvest, { plantId: plant.id, ...harvestInput(values, unit) }),
+    onSaved({ before }, values) {
+      goBack();
+      const weight = formatWeight(harvestInput(values, unit).totalWeightG, unit);
+      toastWithUndo(journal, harvest ? 'Harvest saved' : `Logged ${weight} from ${plant.label}`, before);
+    },
+  });
+  const { date } = form.values;
+  const warning = isDate(date) && harvestDateWarning(date, { ...plant, today: journal.today() });
+
+  async function remove(id: string): Promise<void> {
+    if (!(await run(deleteHarvest, id, 'Deleted the harvest')).ok) return;
+    form.release();
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      title={harvest ? 'Harvest' : 'Log harvest'}
+      subtitle={plant.pooled ? plant.label : `${plant.label} · ${plant.varietyName}`}
+      form={form}
+      saveLabel="Save harvest"
+      actions={
+        harvest && (
+          <>
+            <IconButton
+              label="Share harvest"
+              icon={Share}
+              onPress={() => router.push(`/post?harvestId=${harvest.id}`)}
+            />
+            <IconButton label="Delete harvest" icon={Trash} onPress={() => void remove(harvest.id)} />
+          </>
+        )
+      }
+    >
+      <ArchivedNotice season={plant.season} />
+      <TextField
+        large
+        label="Fruit count"
+        inputMode="numeric"
+        autoFocus={!harvest}
+        {...form.field('fruitCount')}
+      />
+      <WeightField label="Total weight" {...form.field('totalWeightG')} />
+      <WeightField
+        label="Heaviest fruit"
+        hint="Optional. It goes on the leaderboard."
+        {...form.field('heaviestFruitG')}
+      />
+      <DateField label="Date" {...form.field('date')} />
+      {warning && <Notice kind="warning" message={warning} />}
+      <Fold label="Add a note" open={Boolean(harvest?.notes || form.errors.notes)}>
+        <TextField multiline label="Notes" {...form.field('notes')} />
+      </Fold>
+    </FormScreen>
+  );
+}
+
+function PlantHarvestForm({
+  plantId,
+  harvest,
+}: {
+  plantId: string;
+  harvest?: LoggedHarvest;
+}): ReactElement | null {
+  const plant = useLive(plantDetail, plantId);
+  return plant ? <HarvestForm plant={plant} harvest={harvest} /> : withoutRecord(plant, 'plant');
+}
+
+export function LogHarvestScreen(): ReactElement {
+  return <PlantHarvestForm plantId={useLocalSearchParams<{ plantId?: string }>().plantId ?? ''} />;
+}
+
+export function EditHarvestScreen(): ReactElement | null {
+  const harvest = useLive(harvestById, useLocalSearchParams<{ id: string }>().id);
+  return harvest ? (
+    <PlantHarvestForm plantId={harvest.plantId} harvest={harvest} />
+  ) : (
+    withoutRecord(harvest, 'harvest')
+  );
+}

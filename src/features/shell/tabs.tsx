@@ -1,0 +1,108 @@
+import { useIsFocused } from 'expo-router';
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Scale from 'lucide-react-native/icons/scale';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { lazy, type ReactElement, type ReactNode, Suspense } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
+
+import { Icon, type IconShape } from '@/ui/icon';
+import { useRoom } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { themedStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { useSeason } from './standing';
+
+const Onboarding = lazy(async () => ({
+  default: (await import('../onboarding/onboarding-screen')).OnboardingScreen,
+}));
+
+const TABS: Record<string, { label: string; icon: IconShape }> = {
+  index: { label: 'Garden', icon: Sprout },
+  yields: { label: 'Yields', icon: Scale },
+  seasons: { label: 'Seasons', icon: CalendarRange },
+  varieties: { label: 'Varieties', icon: BookOpen },
+};
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.card, borderColor: colors.rule },
+  bottom: { flexDirection: 'row', borderTopWidth: 1 },
+  rail: { flex: 1, gap: space.md, paddingTop: space.lg, borderRightWidth: 1 },
+  tab: { alignItems: 'center', minWidth: 72, paddingVertical: 6 },
+  shared: { flex: 1 },
+  roomy: { paddingHorizontal: space.lg },
+  pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.round },
+  current: { backgroundColor: colors.leafWash },
+}));
+
+/** Along the bottom of a phone, and down the side of anything wider. With very large text it keeps to its icons. */
+function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { wide, cramped } = useRoom();
+  const safeArea = wide
+    ? { paddingTop: insets.top + space.lg, paddingLeft: insets.left }
+    : { paddingBottom: insets.bottom };
+  return (
+    <View role="navigation">
+      <View role="tablist" style={[styles.bar, wide ? styles.rail : styles.bottom, safeArea]}>
+        {state.routes.map((route, index) => {
+          const tab = TABS[route.name];
+          const current = index === state.index;
+          const tone = current ? 'leaf' : 'muted';
+          return (
+            tab && (
+              <Touchable
+                key={route.key}
+                role="tab"
+                label={tab.label}
+                aria-selected={current}
+                onPress={() => navigateToTab(route.key)}
+                style={[styles.tab, wide ? styles.roomy : styles.shared]}
+              >
+                <View style={[styles.pill, current && styles.current]}>
+                  <Icon shape={tab.icon} tone={tone} size={cramped ? 30 : 22} />
+                </View>
+                {!cramped && (
+                  <Text variant="small" tone={tone}>
+                    {tab.label}
+                  </Text>
+                )}
+              </Touchable>
+            )
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+// A browser would otherwise let the keyboard into the tabs behind. Unlike `display`, this keeps their layout.
+const BEHIND = Platform.select({ web: { visibility: 'hidden' } }) as ViewStyle | undefined;
+
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  return <View style={[{ flex: 1 }, !useIsFocused() && BEHIND]}>{children}</View>;
+}
+
+export function TabsLayout(): ReactElement {
+  const { wide } = useRoom();
+  if (!useSeason())
+    return (
+      <Suspense>
+        <Onboarding />
+      </Suspense>
+    );
+  return (
+    <Tabs
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+    >
+      {Object.keys(TABS).map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,122 @@
+import { router, usePreventRemove } from 'expo-router';
+import { useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { Refusal } from '@/core/domain/refusal';
+import type { Outcome } from '@/core/store/journal';
+import { haptics } from '@/platform/haptics';
+import { confirm } from '@/ui/confirm';
+import type { FieldProps } from '@/ui/field';
+
+interface FormOptions<Values, Saved> {
+  initial: Values;
+  /** Runs a command, which holds the rules. A field shows the refusal that bears its name. */
+  save: (values: Values, changed: Partial<Values>) => Promise<Outcome<Saved>>;
+  onSaved: (outcome: Extract<Outcome<Saved>, { ok: true }>, values: Values) => void;
+  /** True for a form that keeps a draft, and so has no need to ask before it is left. */
+  keepsDraft?: boolean;
+}
+
+export interface Form<Values> {
+  values: Values;
+  dirty: boolean;
+  saving: boolean;
+  errors: Partial<Record<keyof Values, string>>;
+  /** Why the last save failed, when no field is to blame. */
+  failure: string | null;
+  set(changes: Partial<Values>): void;
+  field<Name extends keyof Values & string>(name: Name): Omit<FieldProps<Values[Name]>, 'label'>;
+  submit(): void;
+  /** Leaves without the question, as after deleting what the form edits. */
+  release(): void;
+}
+
+function changedFields<Values extends object>(initial: Values, values: Values): Partial<Values> {
+  const differs = ([name, value]: [string, unknown]): boolean =>
+    JSON.stringify(value) !== JSON.stringify(initial[name as keyof Values]);
+  return Object.fromEntries(Object.entries(values).filter(differs)) as Partial<Values>;
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Discard your changes?',
+    message: 'What you typed here has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });
+}
+
+/** The state of a form that saves once through a command. A refusal keeps all that was typed. */
+export function useForm<Values extends object, Saved>(options: FormOptions<Values, Saved>): Form<Values> {
+  const [initial] = useState(options.initial);
+  const [values, setValues] = useState(initial);
+  const [refused, setRefused] = useState<(Refusal & { attempt: number }) | null>(null);
+  const [stage, setStage] = useState<'editing' | 'saving' | 'done'>('editing');
+  const attempts = useRef({ count: 0, busy: false });
+  const changed = changedFields(initial, values);
+  const dirty = Object.keys(changed).length > 0;
+
+  const allowLeaving = usePreventRemove(dirty && stage !== 'done' && !options.keepsDraft, ({ repeat }) => {
+    void confirmDiscard().then((discard) => {
+      if (!discard) return;
+      setStage('done');
+      repeat();
+    });
+  });
+
+  function release(): void {
+    setStage('done');
+    allowLeaving();
+  }
+
+  async function save(): Promise<void> {
+    // A ref, because the second of two quick taps can come before the next render.
+    if (attempts.current.busy) return;
+    attempts.current = { count: attempts.current.count + 1, busy: true };
+    setStage('saving');
+    const outcome = await options.save(values, changed);
+    if (outcome.ok) {
+      haptics.saved();
+      release();
+      options.onSaved(outcome, values);
+      return;
+    }
+    attempts.current.busy = false;
+    setStage('editing');
+    setRefused({ ...outcome.refusal, attempt: attempts.current.count });
+    if (outcome.refusal.fields) AccessibilityInfo.announceForAccessibility(outcome.refusal.message);
+    if (outcome.refusal.kind === 'accessClosed') router.push('/subscribe');
+  }
+
+  const errors = (refused?.fields ?? {}) as Form<Values>['errors'];
+  const blamed = Object.keys(refused?.fields ?? {}).filter((name) => name in values);
+  const submit = (): void => void save();
+
+  function set(changes: Partial<Values>): void {
+    setValues((current) => ({ ...current, ...changes }));
+    if (!refused) return;
+    const fields = Object.fromEntries(
+      Object.entries(refused.fields ?? {}).filter(([name]) => name in values && !(name in changes)),
+    );
+    setRefused(Object.keys(fields).length > 0 ? { ...refused, fields, attempt: 0 } : null);
+  }
+
+  return {
+    values,
+    dirty,
+    saving: stage === 'saving',
+    errors,
+    failure: refused && blamed.length === 0 ? refused.message : null,
+    set,
+    submit,
+    release,
+    field: (name) => ({
+      value: values[name],
+      onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
+      error: errors[name],
+      focusRequest: blamed[0] === name ? refused?.attempt : 0,
+      onSubmit: submit,
+    }),
+  };
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function SyncRow(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { countOf } from '@/core/domain/numbers';
+import type { Season } from '@/core/queries/seasons';
+import { varietyNames } from '@/core/queries/variety-names';
+import { yields } from '@/core/queries/yields';
+import { Button } from '@/ui/button';
+import { ChoiceChips } from '@/ui/choice';
+import { EmptyState } from '@/ui/empty-state';
+import { Column, Row } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { Select } from '@/ui/select';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { HarvestRow } from '../harvests/harvest-row';
+import { TotalsCards } from '../harvests/totals-cards';
+import { SeasonSwitcher } from '../shell/season-switcher';
+import { TabScreen } from '../shell/tab-screen';
+import { useLive } from '../shell/use-live';
+import { withSeason } from '../shell/with-season';
+import { HeaviestRow } from './heaviest-row';
+
+const FIRST_PAGE = 30;
+const VIEWS = [
+  { value: 'log', label: 'Harvest log' },
+  { value: 'heaviest', label: 'Heaviest Tomatoes' },
+] as const;
+
+export const YieldsScreen = withSeason(function Yields({ season }: { season: Season }): ReactElement {
+  const [view, setView] = useState<'log' | 'heaviest'>('log');
+  const [varietyId, setVarietyId] = useState<string>();
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const shown = useLive(yields, { seasonId: season.id, varietyId }, view, limit);
+  const varieties = useLive(varietyNames, season.id) ?? [];
+
+  const header = shown && (
+    <Column gap="md" style={{ paddingVertical: space.sm }}>
+      <TotalsCards totals={shown.totals} />
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Select
+          label="Variety"
+          value={varietyId}
+          onChange={setVarietyId}
+          options={[
+            { value: undefined, label: 'All varieties' },
+            ...varieties.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+        />
+        <Text variant="caption" tone="muted">
+          From {countOf(shown.totals.plants, 'plant')}
+        </Text>
+      </Row>
+      <ChoiceChips label="Show" options={VIEWS} value={view} onChange={setView} />
+    </Column>
+  );
+
+  const empty = shown?.totals.harvests ? (
+    <EmptyState
+      title="No fruit weighed alone yet"
+      message="Give the heaviest fruit when you log a harvest, and the top ten appear here."
+    />
+  ) : (
+    <EmptyState title="No harvests yet" message="Tap the basket beside a plant to log its first harvest.">
+      <Button label="Go to the Garden" onPress={() => router.navigate('/')} />
+    </EmptyState>
+  );
+
+  return (
+    <TabScreen title="Yields" scroll={false} actions={<SeasonSwitcher season={season} />}>
+      {shown && (
+        <List
+          data={shown.harvests}
+          keyExtractor={(harvest) => harvest.id}
+          renderItem={({ item, index }) =>
+            shown.view === 'log' ? (
+              <HarvestRow harvest={item} />
+            ) : (
+              <HeaviestRow harvest={item} rank={index + 1} />
+            )
+          }
+          // Doubling keeps the cost of scrolling through the whole log in step with its length.
+          onEndReached={() => shown.harvests.length === limit && setLimit(limit * 2)}
+          ListHeaderComponent={header}
+          ListEmptyComponent={empty}
+        />
+      )}
+    </TabScreen>
+  );
+});

@@ -1,0 +1,2 @@
+/** A phone app has its storage to itself. */
+export async function claimStorage(): Promise<void> {}

@@ -1,0 +1,1 @@
+export const haptics = { saved: (): void => {}, tick: (): void => {} };

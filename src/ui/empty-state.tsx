@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column } from './layout';
+import { Text } from './text';
+import { space } from './tokens';
+import { TomatoMark } from './tomato-mark';
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
+    paddingVertical: space.xxl,
+  },
+});
+
+/** Says that there is nothing here, and what to do next. `children` are its buttons. */
+export function EmptyState({
+  title,
+  message,
+  children,
+}: {
+  title: string;
+  message: string;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <Column gap="md" style={styles.frame}>
+      <TomatoMark size={72} color="green" />
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      <Text tone="muted" align="center">
+        {message}
+      </Text>
+      {children}
+    </Column>
+  );
+}

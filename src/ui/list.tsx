@@ -1,0 +1,21 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+import { space } from './tokens';
+
+const CONTENT = { paddingHorizontal: space.lg, paddingBottom: space.xl };
+const NO_ANCHOR = { disabled: true };
+
+/** A list of any length, which draws only the rows near the screen. It fills a `Screen` that has `scroll={false}`. */
+export function List<Item>(props: FlashListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      contentContainerStyle={CONTENT}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // Left on, a row added at the top would arrive out of sight.
+      maintainVisibleContentPosition={NO_ANCHOR}
+      {...props}
+    />
+  );
+}

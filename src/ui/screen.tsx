@@ -1,0 +1,111 @@
+import { useIsFocused } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './button';
+import { goBack } from './go-back';
+import { useRoom } from './layout';
+import { Text } from './text';
+import { themedStyles } from './theme';
+import { ToastSlot } from './toast';
+import { space, WIDTH } from './tokens';
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.paper },
+  reading: { width: '100%', maxWidth: WIDTH.reading, alignSelf: 'center' },
+  wide: { width: '100%', maxWidth: WIDTH.wide, alignSelf: 'center' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    minHeight: 56,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xs,
+  },
+  titles: { flex: 1, minWidth: 96, paddingHorizontal: space.xs },
+  rootTitles: { paddingLeft: space.md },
+  crampedTitles: { minWidth: '70%' },
+  actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  content: { gap: space.xl, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
+  fill: { flex: 1 },
+  rule: { borderTopWidth: 1, borderColor: colors.rule },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+}));
+
+export interface ScreenProps {
+  title: string;
+  subtitle?: string | null;
+  /** Controls at the right of the title. */
+  actions?: ReactNode;
+  /** Holds the main action. It stays within reach of a thumb, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a `List`, or otherwise scrolls by itself. */
+  scroll?: boolean;
+  /** Uses the width of a tablet or a desktop. */
+  wide?: boolean;
+  /** A tab has no way back, and the tab bar clears the home bar for it. */
+  root?: boolean;
+  children?: ReactNode;
+}
+
+function FrontToast(): ReactElement | null {
+  return useIsFocused() ? <ToastSlot /> : null;
+}
+
+/** The frame of every screen. It owns the title, the safe area, the keyboard and scrolling. */
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  footer,
+  scroll = true,
+  wide,
+  root,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const room = useRoom();
+  const width = wide ? styles.wide : styles.reading;
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: root && room.wide ? 0 : insets.left,
+    paddingRight: insets.right,
+    paddingBottom: root && !room.wide ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
+      <View style={[styles.fill, safeArea]}>
+        <View style={[styles.header, width]}>
+          {!root && <IconButton label="Back" icon={ArrowLeft} onPress={goBack} />}
+          <View style={[styles.titles, root && styles.rootTitles, room.cramped && styles.crampedTitles]}>
+            <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.6}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" tone="muted" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <View style={styles.actions}>{actions}</View>
+        </View>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, width]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, width]}>{children}</View>
+        )}
+        <FrontToast />
+        {footer ? (
+          <View style={styles.rule}>
+            <View style={[styles.footer, width]}>{footer}</View>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,91 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { create } from 'zustand';
+
+import { IconButton } from './button';
+import { Text } from './text';
+import { themedStyles } from './theme';
+import { radius, space } from './tokens';
+import { Touchable } from './touchable';
+
+interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const SHOWN_MS = { plain: 5000, withAction: 10_000 };
+
+const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function dismissToast(): void {
+  clearTimeout(timer);
+  useToast.setState({ toast: null });
+}
+
+/** Says what just happened, on screen and to a screen reader. */
+export function toast(message: string, action?: Toast['action']): void {
+  clearTimeout(timer);
+  timer = setTimeout(dismissToast, action ? SHOWN_MS.withAction : SHOWN_MS.plain);
+  useToast.setState({ toast: { message, action } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+const useStyles = themedStyles((colors) => ({
+  anchor: { height: 0, zIndex: 1 },
+  slot: {
+    position: 'absolute',
+    bottom: space.sm,
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    paddingLeft: space.lg,
+    borderRadius: radius.control,
+    backgroundColor: colors.ink,
+  },
+  message: { paddingVertical: space.sm, paddingRight: space.sm },
+  action: { paddingHorizontal: space.sm },
+  underlined: { textDecorationLine: 'underline' },
+}));
+
+/** Floats the toast just above its own place. The screen in front has one, above its footer. */
+export function ToastSlot(): ReactElement {
+  const shown = useToast((state) => state.toast);
+  const styles = useStyles();
+  const action = shown?.action;
+  return (
+    <View style={styles.anchor}>
+      <View role="status" style={styles.slot}>
+        {shown && (
+          <View style={styles.toast}>
+            <Text tone="paper" style={styles.message}>
+              {shown.message}
+            </Text>
+            {action && (
+              <Touchable
+                label={action.label}
+                style={styles.action}
+                onPress={() => {
+                  dismissToast();
+                  action.onPress();
+                }}
+              >
+                <Text variant="strong" tone="paper" style={styles.underlined}>
+                  {action.label}
+                </Text>
+              </Touchable>
+            )}
+            <IconButton label="Dismiss" icon={X} tone="paper" onPress={dismissToast} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
