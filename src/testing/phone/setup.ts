@@ -5,3 +5,11 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 for (const file of readdirSync(join(__dirname, 'native'))) require(`./native/${file}`);
+
+// The app runs on real timers and real I/O here, so it updates between a test's steps as it does between taps.
+const logError = console.error;
+console.error = (message, ...rest) => {
+  if (!String(message).includes('not wrapped in act')) logError(message, ...rest);
+};
+
+afterEach(() => require('@/ui/toast').dismissToast());
