@@ -18,13 +18,14 @@ export function requiredName(whenEmpty: string): v.GenericSchema<string> {
 /** Free text that may be left out. Blank text is stored as null. */
 export function optionalText(
   maxLength: number = MAX_NOTES_LENGTH,
-): v.GenericSchema<string | null | undefined, string | null> {
-  return v.pipe(
-    v.nullish(v.string(), ''),
+): v.NullishSchema<v.GenericSchema<string, string | null>, null> {
+  const text = v.pipe(
+    v.string(),
     v.trim(),
     v.maxLength(maxLength, `Keep it to ${maxLength.toLocaleString('en')} characters`),
-    v.transform((text) => text || null),
+    v.transform((typed) => typed || null),
   );
+  return v.nullish(text, null);
 }
 
 export const dateInput: v.GenericSchema<string> = v.pipe(

@@ -60,3 +60,8 @@ export function seedLotChoices(db: Db, varietyName: string): Promise<Shown<'seed
     .orderBy('yearPacked', 'desc')
     .execute();
 }
+
+export async function plantLabels(db: Db, seasonId: string): Promise<string[]> {
+  const plants = await db.selectFrom('plant').select('label').where('seasonId', '=', seasonId).execute();
+  return plants.map((plant) => plant.label);
+}

@@ -2,6 +2,9 @@ import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Fence from 'lucide-react-native/icons/fence';
+import Footprints from 'lucide-react-native/icons/footprints';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -49,7 +52,9 @@ export const GardenScreen = withSeason(function Garden({ season }: { season: Sea
   );
   const plants = regions?.flatMap((region) => region.plants) ?? [];
   const archived = plants.filter((plant) => plant.status === 'archived').length;
+  const growing = plants.some((plant) => plant.status === 'growing' && !plant.pooled);
   const archivedLabel = `${showArchived ? 'Hide' : 'Show'} ${countOf(archived, 'archived plant')}`;
+  const addMany = (): void => edit(() => router.push('/plant/many'));
   const toggleArchived = (): void => setShowArchived(!showArchived);
 
   const empty = search ? (
@@ -57,7 +62,9 @@ export const GardenScreen = withSeason(function Garden({ season }: { season: Sea
   ) : archived > 0 ? (
     <EmptyState title="Every plant is archived" message="They still count in your yields." />
   ) : (
-    <EmptyState title="Add your first plant" message="Add plants in the order that you walk the garden." />
+    <EmptyState title="Add your first plant" message="Add plants in the order that you walk the garden.">
+      <Button label="Paste a list of varieties" icon={ListPlus} onPress={addMany} />
+    </EmptyState>
   );
 
   return (
@@ -66,12 +73,24 @@ export const GardenScreen = withSeason(function Garden({ season }: { season: Sea
       scroll={false}
       actions={<SeasonSwitcher season={season} />}
       footer={
-        <Button
-          kind="primary"
-          label="Add plant"
-          icon={Plus}
-          onPress={() => edit(() => router.push('/plant/new'))}
-        />
+        <Row wrap>
+          <Button
+            grow
+            kind={growing ? 'secondary' : 'primary'}
+            label="Add plant"
+            icon={Plus}
+            onPress={() => edit(() => router.push('/plant/new'))}
+          />
+          {growing && (
+            <Button
+              grow
+              kind="primary"
+              label="Picking round"
+              icon={Footprints}
+              onPress={() => edit(() => router.push('/round'))}
+            />
+          )}
+        </Row>
       }
     >
       <Row gap="xs" style={{ paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.xs }}>
@@ -86,6 +105,12 @@ export const GardenScreen = withSeason(function Garden({ season }: { season: Sea
         <Menu
           label="Garden actions"
           items={[
+            { label: 'Add many plants', icon: ListPlus, onPress: addMany },
+            plants.length > 0 && {
+              label: 'Select plants',
+              icon: ListChecks,
+              onPress: () => edit(() => router.push(`/select?archived=${showArchived}`)),
+            },
             plants.length > 0 && {
               label: 'Reorder plants',
               icon: ArrowUpDown,

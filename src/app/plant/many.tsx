@@ -1,0 +1,1 @@
+export { ManyPlantsScreen as default } from '@/features/plants/many-plants-screen';

@@ -1,0 +1,1 @@
+export { SelectScreen as default } from '@/features/garden/select-screen';
