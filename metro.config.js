@@ -8,4 +8,9 @@ config.resolver.blockList = [
   new RegExp(`^${__dirname}/(\\.tools|dist|data|test-results)/`),
 ].flat();
 
+// A module is run when it is first used, so a launch pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

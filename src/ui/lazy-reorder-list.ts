@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from './on-demand';
 
 /** Dragging needs a megabyte of animation code, which is loaded only when a list is to be reordered. */
-export const LazyReorderList = lazy(async () => ({ default: (await import('./reorder-list')).ReorderList }));
+export const LazyReorderList = onDemand(async () => (await import('./reorder-list')).ReorderList);

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, Suspense, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 const FIRST_SCREEN_MS = 250;
 
@@ -9,5 +9,5 @@ export function AfterLaunch({ children }: { children: ReactNode }): ReactElement
     const timer = setTimeout(() => setLaunched(true), FIRST_SCREEN_MS);
     return () => clearTimeout(timer);
   }, []);
-  return launched ? <Suspense>{children}</Suspense> : null;
+  return launched ? <>{children}</> : null;
 }

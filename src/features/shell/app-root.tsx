@@ -3,21 +3,23 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { lazy, type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { onDemand } from '@/ui/on-demand';
 import { QuestionHost } from '@/ui/sheet';
 import { SchemeContext } from '@/ui/theme';
 import { palettes, SERIF } from '@/ui/tokens';
 
 import { AfterLaunch } from './after-launch';
 import { ErrorScreen } from './error-screen';
+import { sceneLayout, STACK_PRESENTATION } from './scene';
 import { openServices, type Services, ServicesContext } from './services';
 import { StandingProvider } from './standing';
 import { createQueryClient } from './use-live';
 import { useScheme } from './use-scheme';
 
-const Background = lazy(async () => ({ default: (await import('./background')).Background }));
+const Background = onDemand(async () => (await import('./background')).Background);
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -33,13 +35,15 @@ function OpenApp({ services }: { services: Services }): ReactElement {
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           <StandingProvider>
             <Stack
+              screenLayout={sceneLayout}
               screenOptions={{
                 headerShown: false,
+                presentation: STACK_PRESENTATION,
                 contentStyle: { backgroundColor: palettes[scheme].paper },
               }}
             >
               <Stack.Screen name="(tabs)" />
-              <Stack.Screen name="subscribe" options={{ presentation: 'modal' }} />
+              <Stack.Screen name="subscribe" options={{ presentation: STACK_PRESENTATION ?? 'modal' }} />
             </Stack>
             <AfterLaunch>
               <Background />

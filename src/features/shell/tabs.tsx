@@ -1,24 +1,23 @@
-import { useIsFocused } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Scale from 'lucide-react-native/icons/scale';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { lazy, type ReactElement, type ReactNode, Suspense } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
+import { type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Icon, type IconShape } from '@/ui/icon';
 import { useRoom } from '@/ui/layout';
+import { onDemand } from '@/ui/on-demand';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
+import { sceneLayout } from './scene';
 import { useSeason } from './standing';
 
-const Onboarding = lazy(async () => ({
-  default: (await import('../onboarding/onboarding-screen')).OnboardingScreen,
-}));
+const Onboarding = onDemand(async () => (await import('../onboarding/onboarding-screen')).OnboardingScreen);
 
 const TABS: Record<string, { label: string; icon: IconShape }> = {
   index: { label: 'Garden', icon: Sprout },
@@ -79,24 +78,12 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactEleme
   );
 }
 
-// A browser would otherwise let the keyboard into the tabs behind. Unlike `display`, this keeps their layout.
-const BEHIND = Platform.select({ web: { visibility: 'hidden' } }) as ViewStyle | undefined;
-
-function TabScene({ children }: { children: ReactNode }): ReactElement {
-  return <View style={[{ flex: 1 }, !useIsFocused() && BEHIND]}>{children}</View>;
-}
-
 export function TabsLayout(): ReactElement {
   const { wide } = useRoom();
-  if (!useSeason())
-    return (
-      <Suspense>
-        <Onboarding />
-      </Suspense>
-    );
+  if (!useSeason()) return <Onboarding />;
   return (
     <Tabs
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={sceneLayout}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
     >
