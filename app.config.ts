@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { asyncRoutes: false, sitemap: false }],
     [
       'expo-splash-screen',
       {
