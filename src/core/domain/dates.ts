@@ -12,7 +12,8 @@ function isoDate(day: DateTime): IsoDate {
 }
 
 export function isDate(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && calendarDay(text).isValid;
+  // Not through luxon, which is too slow on a phone for every row of an import.
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 /** The day that it is on this device at an instant. */
