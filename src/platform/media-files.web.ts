@@ -1,8 +1,8 @@
 import { createStore, del, get, set } from 'idb-keyval';
 
-import type { MediaFiles } from '@/core/media/files';
+import { MEDIA_TYPES, type MediaFiles } from '@/core/media/files';
 
-const TYPES: Record<string, string> = { jpg: 'image/jpeg', m4a: 'audio/mp4', webm: 'audio/webm' };
+const TYPES: Record<string, string> = MEDIA_TYPES;
 
 /** Blobs in IndexedDB: a write is atomic, and the bytes stay on disk until something reads them. */
 export function openMediaFiles(folderName: string): MediaFiles {

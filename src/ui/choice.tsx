@@ -12,10 +12,12 @@ export interface Option<Value> {
 
 interface ChoiceProps<Value> extends FieldProps<Value> {
   options: readonly Option<Value>[];
+  /** Lets a second tap take the choice back, for a value that may be null. */
+  optional?: boolean;
 }
 
 /** One of a few options, with a label that only screen readers get. */
-export function ChoiceChips<Value>({ label, value, onChange, options }: ChoiceProps<Value>): ReactElement {
+export function ChoiceChips<Value>({ label, value, onChange, options, optional }: ChoiceProps<Value>): ReactElement {
   return (
     <Row wrap role="radiogroup" aria-label={label}>
       {options.map((option) => (
@@ -25,7 +27,7 @@ export function ChoiceChips<Value>({ label, value, onChange, options }: ChoicePr
           label={option.label}
           leading={option.leading}
           checked={option.value === value}
-          onPress={() => onChange(option.value)}
+          onPress={() => onChange(optional && option.value === value ? (null as Value) : option.value)}
         />
       ))}
     </Row>
@@ -40,7 +42,16 @@ export function ChoiceField<Value>(props: ChoiceProps<Value>): ReactElement {
   );
 }
 
+export function capitalised(word: string): string {
+  return word.charAt(0).toUpperCase() + word.slice(1);
+}
+
+/** Options for the whole numbers from 1 up. */
+export function scoreOptions(highest: number): Option<number>[] {
+  return Array.from({ length: highest }, (_, index) => ({ value: index + 1, label: String(index + 1) }));
+}
+
 /** Options for a list of plain words, each shown with a capital. */
 export function wordOptions<Word extends string>(words: readonly Word[]): Option<Word>[] {
-  return words.map((value) => ({ value, label: value.charAt(0).toUpperCase() + value.slice(1) }));
+  return words.map((value) => ({ value, label: capitalised(value) }));
 }

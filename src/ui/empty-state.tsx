@@ -20,15 +20,18 @@ const styles = StyleSheet.create({
 export function EmptyState({
   title,
   message,
+ color = 'green',
   children,
 }: {
   title: string;
   message: string;
+  /** The tomato is unripe unless something has been done. */
+  color?: 'green' | 'red';
   children?: ReactNode;
 }): ReactElement {
   return (
     <Column gap="md" style={styles.frame}>
-      <TomatoMark size={72} color="green" />
+      <TomatoMark size={72} color={color} />
       <Text variant="heading" align="center">
         {title}
       </Text>

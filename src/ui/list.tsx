@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
+import { Column } from './layout';
 import { space } from './tokens';
 
 const CONTENT = { paddingHorizontal: space.lg, paddingBottom: space.xl };
@@ -18,4 +19,9 @@ export function List<Item>(props: FlashListProps<Item>): ReactElement {
       {...props}
     />
   );
+}
+
+/** Spaces what goes above a list's rows. */
+export function ListHeader({ children }: { children: ReactNode }): ReactElement {
+  return <Column gap="md" style={{ paddingVertical: space.sm }}>{children}</Column>;
 }

@@ -22,6 +22,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopLeftRadius: 20,
     borderTopRightRadius: 20,
   },
+  tall: { height: '88%' },
   floating: { borderBottomLeftRadius: radius.card + 6, borderBottomRightRadius: radius.card + 6 },
   header: {
     paddingLeft: space.lg,
@@ -37,16 +38,15 @@ interface SheetProps {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
+  /** Makes it tall, for content that is a `List`. */
+  list?: boolean;
   children?: ReactNode;
 }
 
 function Panel({
   title,
   onClose,
-  footer,
-  children,
-  above,
-}: SheetProps & { above?: ReactNode }): ReactElement {
+  footer, list, children, above }: SheetProps & { above?: ReactNode }): ReactElement {
   const styles = useStyles();
   const { wide } = useRoom();
   const { bottom } = useSafeAreaInsets();
@@ -68,15 +68,13 @@ function Panel({
         />
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.panel, wide && styles.floating, { paddingBottom: bottom + space.lg }]}
+          style={[styles.panel, wide && styles.floating, list && styles.tall, { paddingBottom: bottom + space.lg }]}
         >
           <Row style={styles.header}>
             <Text variant="heading">{title}</Text>
             <IconButton label="Close" icon={X} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {list ? children : <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>

@@ -25,3 +25,5 @@ export function mediaFileName({ id, format }: Pick<Shown<'media'>, 'id' | 'forma
 export function thumbnailFileName(id: string): string {
   return `${safeName(id)}.thumb.jpg`;
 }
+
+export const MEDIA_TYPES = { jpg: 'image/jpeg', m4a: 'audio/mp4', webm: 'audio/webm' } as const;

@@ -4,7 +4,7 @@ import type { FruitColor } from '../domain/vocabulary';
 import type { Db } from '../store/database';
 import type { Shown } from '../store/schema';
 import { regions } from './garden';
-import type { Season } from './seasons';
+import { type Season, seasonById } from './seasons';
 
 export interface PlantDetail extends Shown<'plant'> {
   varietyName: string;
@@ -23,7 +23,7 @@ export async function plantDetail(db: Db, id: string): Promise<PlantDetail | nul
     .where('plant.id', '=', id)
     .executeTakeFirst();
   const season =
-    plant && (await db.selectFrom('season').selectAll().where('id', '=', plant.seasonId).executeTakeFirst());
+    plant && (await seasonById(db, plant.seasonId));
   return plant && season
     ? { ...plant, regionId: plant.regionName === null ? null : plant.regionId, season }
     : null;

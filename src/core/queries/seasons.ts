@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { Db } from '../store/database';
 import type { Shown } from '../store/schema';
+import { canonicalId } from './canonical-id';
 
 export type Season = Shown<'season'>;
 
@@ -21,7 +22,7 @@ export async function selectedSeason(db: Db, chosenId: string | null): Promise<S
     .selectFrom('season')
     .selectAll()
     .orderBy(
-      sql`id is coalesce((select canonicalId from alias where alias.id = ${chosenId}), ${chosenId})`,
+      sql`id is ${canonicalId(chosenId)}`,
       'desc',
     )
     .orderBy('status')
@@ -29,4 +30,8 @@ export async function selectedSeason(db: Db, chosenId: string | null): Promise<S
     .limit(1)
     .executeTakeFirst();
   return season ?? null;
+}
+
+export async function seasonById(db: Db, id: string): Promise<Season | null> {
+  return (await db.selectFrom('season').selectAll().where('id', '=', canonicalId(id)).executeTakeFirst()) ?? null;
 }

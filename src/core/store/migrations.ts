@@ -33,6 +33,8 @@ export interface LocalTables {
   setting: { key: string; value: string };
   /** The sync batches that this device has applied. */
   appliedBatch: { name: string };
+  /** Uploads that have been tried and haven't gone through. With a `failure`, one waits for the grower's retry. */
+  upload: { mediaId: string; attempts: number; nextAttemptAt: number; failure: string | null };
 }
 
 /** Step N takes the database from `user_version` N to N + 1. A released step never changes. */
@@ -54,6 +56,7 @@ const STEPS: readonly (readonly string[])[] = [
     'create index replaced_when on replaced (replacedAt)',
     'create table setting (key text primary key, value text not null)',
     'create table appliedBatch (name text primary key)',
+    'create table upload (mediaId text primary key, attempts integer not null, nextAttemptAt integer not null, failure text)',
   ],
 ];
 

@@ -52,7 +52,7 @@ export const field = {
   /** Milliseconds since 1970. */
   instant: or(v.number(), 0),
   list: or(v.array(v.string()), [] as string[]),
-  oneOf: <T extends string, const Otherwise extends T | null>(
+  oneOf: <const T extends string, const Otherwise extends T | null>(
     options: readonly T[],
     otherwise: Otherwise,
   ): v.GenericSchema<unknown, T | Otherwise> => or(v.picklist(options), otherwise),

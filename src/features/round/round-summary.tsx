@@ -8,12 +8,11 @@ import type { GardenPlant } from '@/core/queries/garden';
 import type { Round, RoundTally } from '@/core/queries/round';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, Row } from '@/ui/layout';
-import { List } from '@/ui/list';
+import { Row } from '@/ui/layout';
+import { List, ListHeader } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Stats } from '@/ui/stats';
-import { space } from '@/ui/tokens';
 import { TomatoMark } from '@/ui/tomato-mark';
 
 import { useWeigh } from '../shell/preferences';
@@ -70,10 +69,10 @@ export function RoundSummary({
         data={picked}
         keyExtractor={({ plant }) => plant.id}
         ListHeaderComponent={
-          <Column gap="md" style={{ paddingVertical: space.sm }}>
+          <ListHeader>
             <Stats stats={stats} />
             {celebration}
-          </Column>
+          </ListHeader>
         }
         ListEmptyComponent={
           <EmptyState title="Nothing picked" message="No harvest was logged on this round.">

@@ -13,18 +13,22 @@ interface FormOptions<Values, Saved> {
   /** Runs a command, which holds the rules. A field shows the refusal that bears its name. */
   save: (values: Values, changed: Partial<Values>) => Promise<Outcome<Saved>>;
   onSaved: (outcome: Extract<Outcome<Saved>, { ok: true }>, values: Values) => void;
+  /** What was typed before the app last closed. */
+  draft?: Values;
   /** True for a form that keeps a draft, and so has no need to ask before it is left. */
   keepsDraft?: boolean;
 }
 
 export interface Form<Values> {
   values: Values;
+  changed: Partial<Values>;
   dirty: boolean;
   saving: boolean;
   errors: Partial<Record<keyof Values, string>>;
   /** Why the last save failed, when no field is to blame. */
   failure: string | null;
-  set(changes: Partial<Values>): void;
+  /** Sets some fields. Given a function, it works from the values as they are by then. */
+  set(changes: Partial<Values> | ((current: Values) => Partial<Values>)): void;
   field<Name extends keyof Values & string>(name: Name): Omit<FieldProps<Values[Name]>, 'label'>;
   submit(): void;
   /** Leaves without the question, as after deleting what the form edits. */
@@ -50,7 +54,7 @@ export function confirmDiscard(): Promise<boolean> {
 /** The state of a form that saves once through a command. A refusal keeps all that was typed. */
 export function useForm<Values extends object, Saved>(options: FormOptions<Values, Saved>): Form<Values> {
   const [initial] = useState(options.initial);
-  const [values, setValues] = useState(initial);
+  const [values, setValues] = useState(options.draft ?? initial);
   const [refused, setRefused] = useState<(Refusal & { attempt: number }) | null>(null);
   const [stage, setStage] = useState<'editing' | 'saving' | 'done'>('editing');
   const attempts = useRef({ count: 0, busy: false });
@@ -93,8 +97,10 @@ export function useForm<Values extends object, Saved>(options: FormOptions<Value
   const blamed = Object.keys(refused?.fields ?? {}).filter((name) => name in values);
   const submit = (): void => void save();
 
-  function set(changes: Partial<Values>): void {
-    setValues((current) => ({ ...current, ...changes }));
+  function set(change: Parameters<Form<Values>['set']>[0]): void {
+    const changesTo = (current: Values): Partial<Values> => (typeof change === 'function' ? change(current) : change);
+    setValues((current) => ({ ...current, ...changesTo(current) }));
+    const changes = changesTo(values);
     if (!refused) return;
     const fields = Object.fromEntries(
       Object.entries(refused.fields ?? {}).filter(([name]) => name in values && !(name in changes)),
@@ -104,6 +110,7 @@ export function useForm<Values extends object, Saved>(options: FormOptions<Value
 
   return {
     values,
+    changed,
     dirty,
     saving: stage === 'saving',
     errors,
@@ -119,4 +126,9 @@ export function useForm<Values extends object, Saved>(options: FormOptions<Value
       onSubmit: submit,
     }),
   };
+}
+
+/** A date that was cleared is stored as null. */
+export function blankAsNull<Values extends object, Name extends keyof Values>(values: Values, ...names: Name[]): Omit<Values, Name> & { [N in keyof Pick<Values, Name>]: string | null } {
+  return { ...values, ...Object.fromEntries(names.filter((name) => values[name] === '').map((name) => [name, null])) } as never;
 }

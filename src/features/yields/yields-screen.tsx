@@ -8,11 +8,10 @@ import { yields } from '@/core/queries/yields';
 import { Button } from '@/ui/button';
 import { ChoiceChips } from '@/ui/choice';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, Row } from '@/ui/layout';
-import { List } from '@/ui/list';
+import { Row } from '@/ui/layout';
+import { List, ListHeader } from '@/ui/list';
 import { Select } from '@/ui/select';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
 
 import { HarvestRow } from '../harvests/harvest-row';
 import { TotalsCards } from '../harvests/totals-cards';
@@ -36,7 +35,7 @@ export const YieldsScreen = withSeason(function Yields({ season }: { season: Sea
   const varieties = useLive(varietyNames, season.id) ?? [];
 
   const header = shown && (
-    <Column gap="md" style={{ paddingVertical: space.sm }}>
+    <ListHeader>
       <TotalsCards totals={shown.totals} />
       <Row wrap style={{ justifyContent: 'space-between' }}>
         <Select
@@ -53,7 +52,7 @@ export const YieldsScreen = withSeason(function Yields({ season }: { season: Sea
         </Text>
       </Row>
       <ChoiceChips label="Show" options={VIEWS} value={view} onChange={setView} />
-    </Column>
+    </ListHeader>
   );
 
   const empty = shown?.totals.harvests ? (

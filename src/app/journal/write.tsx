@@ -1,0 +1,1 @@
+export { Composer as default } from '@/features/journal/composer';

@@ -1,0 +1,1 @@
+export { RecipeEditor as default } from '@/features/recipes/recipe-editor';

@@ -1,0 +1,64 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import type { MEDIA_OWNERS } from '../domain/vocabulary';
+import { type Db, listOf } from '../store/database';
+import type { Shown } from '../store/schema';
+
+export interface MediaOwner {
+  ownerType: (typeof MEDIA_OWNERS)[number];
+  ownerId: string;
+}
+
+export type UploadState = 'pending' | 'uploaded' | 'failed';
+export type Media = Shown<'media'> & { uploadState: UploadState };
+export type GalleryPhoto = Pick<Media, 'id' | 'date' | 'caption' | 'photoRole' | 'uploadState' | 'createdAt'>;
+
+export const UPLOAD_STATE = sql<UploadState>`case
+  when exists (select 1 from receipt where mediaId = media.id) then 'uploaded'
+  when exists (select 1 from upload where mediaId = media.id and failure is not null) then 'failed'
+  else 'pending' end`;
+
+/** In the order that they were added. */
+export function mediaOf(db: Db, ownerIds: readonly string[]): Promise<Media[]> {
+  return db.selectFrom('media').selectAll().select(UPLOAD_STATE.as('uploadState')).where('ownerId', 'in', listOf(ownerIds)).orderBy('createdAt').execute();
+}
+
+function ownersOf({ ownerType, ownerId }: MediaOwner): RawBuilder<string> {
+  return ownerType === 'variety' ? sql<string>`(select ${ownerId} union all select id from plant where varietyId = ${ownerId})` : sql<string>`(${ownerId})`;
+}
+
+/** Latest first. A variety's gallery gathers its plants' photos from every season. */
+export function gallery(db: Db, owner: MediaOwner, limit: number = -1): Promise<GalleryPhoto[]> {
+  return db
+    .selectFrom('media')
+    .select(['id', 'date', 'caption', 'photoRole', 'createdAt', UPLOAD_STATE.as('uploadState')])
+    .where('ownerId', 'in', ownersOf(owner))
+    .where('kind', '=', 'photo')
+    .orderBy('date', 'desc')
+    .orderBy('createdAt', 'desc')
+    .limit(limit)
+    .execute();
+}
+
+/** A column for the first photo that was added to the row of `table`. */
+export function firstPhotoOf(table: string): RawBuilder<string | null> {
+  return sql<string | null>`(select media.id from media where ownerId = ${sql.ref(`${table}.id`)} and kind = 'photo' order by media.createdAt limit 1)`;
+}
+
+export async function ownerName(db: Db, { ownerType, ownerId }: MediaOwner): Promise<{ name: string; seasonId: string | null } | null> {
+  const queries: Partial<Record<MediaOwner['ownerType'], RawBuilder<{ name: string; seasonId: string | null }>>> = {
+    plant: sql`select label as name, seasonId from plant where id = ${ownerId}`,
+    season: sql`select name, id as seasonId from season where id = ${ownerId}`,
+    variety: sql`select name, null as seasonId from variety where id = ${ownerId}`,
+  };
+  return (await queries[ownerType]?.execute(db))?.rows[0] ?? null;
+}
+
+/** The bytes that the records take, and those of the photos and clips that they describe. */
+export async function storageUsed(db: Db): Promise<{ records: number; photos: number; audio: number }> {
+  const { rows } = await sql<{ records: number; photos: number; audio: number }>`
+    select (select page_count * page_size from pragma_page_count(), pragma_page_size()) as records,
+      total(byteLength) filter (where kind = 'photo') as photos, total(byteLength) filter (where kind = 'audio') as audio
+    from media`.execute(db);
+  return rows[0]!;
+}

@@ -1,0 +1,2 @@
+export { ClipPlayer } from './clip-player';
+export { ClipRecorder } from './clip-recorder';

@@ -1,0 +1,110 @@
+import { useLocalSearchParams } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { deleteEntry, MOST_ENTRY_PHOTOS, saveEntry } from '@/core/commands/entries';
+import { PROBLEM_NAMES, PROBLEMS } from '@/core/domain/vocabulary';
+import { mediaChanges, type NewMedia } from '@/core/media/store-media';
+import { type Entry, entryById } from '@/core/queries/entries';
+import { readSetting, writeSetting } from '@/core/store/settings';
+import { Button, IconButton } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { ChoiceField, scoreOptions } from '@/ui/choice';
+import { DateField } from '@/ui/date-field';
+import { Field } from '@/ui/field';
+import { goBack } from '@/ui/go-back';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Fold } from '@/ui/section';
+import { TextField } from '@/ui/text-field';
+import { toast } from '@/ui/toast';
+
+import { PhotoAttachments } from '../photos/photo-attachments';
+import { FormScreen } from '../shell/form-screen';
+import { withoutRecord } from '../shell/missing-screen';
+import { reportFailure } from '../shell/report-failure';
+import { useJournal } from '../shell/services';
+import { useForm } from '../shell/use-form';
+import { useLive } from '../shell/use-live';
+import { useRun } from '../shell/use-run';
+import { PlantsField } from './plants-field';
+import { VoiceField } from './voice-field';
+
+type Values = Pick<Entry, 'text' | 'date' | 'plantIds' | 'flavour' | 'problems'> & { photos: NewMedia[]; clip: NewMedia | null };
+
+const mediaIn = ({ photos, clip }: Values): NewMedia[] => (clip ? [...photos, clip] : photos);
+
+function EntryForm({ seasonId, id, initial, draftKey, draft }: { seasonId: string; id?: string; initial: Values; draftKey: string; draft: Partial<Values> | null }): ReactElement {
+  const journal = useJournal();
+  const run = useRun();
+  const [recording, setRecording] = useState(false);
+  const [restored, setRestored] = useState(draft !== null);
+  const form = useForm({
+    initial,
+    draft: { ...initial, ...draft },
+    keepsDraft: !recording,
+    async save(values, changed) {
+      if (recording) return { ok: false, refusal: { kind: 'invalid', message: 'Stop the recording first, so that it is saved too.' } };
+      return journal.run(saveEntry, { id, seasonId, draftKey, ...(id ? changed : values), ...mediaChanges(mediaIn(initial), mediaIn(values)) });
+    },
+    onSaved() {
+      goBack();
+      toast('Entry saved');
+    },
+  });
+  const { values, dirty, changed } = form;
+  const kept = JSON.stringify(dirty ? (id ? changed : values) : null);
+  useEffect(() => void writeSetting(journal.db, draftKey, JSON.parse(kept) ?? undefined).catch(reportFailure('The draft could not be kept')), [journal, draftKey, kept]);
+  const toggle = (problem: string): void => form.set({ problems: values.problems.includes(problem) ? values.problems.filter((other) => other !== problem) : [...values.problems, problem] });
+
+  return (
+    <FormScreen
+      title={id ? 'Edit entry' : 'New entry'}
+      form={form}
+      saveLabel="Save entry"
+      actions={id && <IconButton label="Delete entry" icon={Trash} onPress={() => void run(deleteEntry, id, 'Deleted the entry').then(({ ok }) => ok && goBack())} />}
+    >
+      {restored && (
+        <Notice message="This is the draft that you left.">
+          <Button label="Discard the draft" onPress={() => { form.set(initial); setRestored(false); }} />
+        </Notice>
+      )}
+      <TextField multiline autoFocus={!id} label="What do you see?" {...form.field('text')} />
+      <VoiceField clip={values.clip} onChange={(clip) => form.set({ clip })} onRecording={setRecording} onWords={(words) => form.set(({ text }) => ({ text: [text, words].filter(Boolean).join('\n') }))} />
+      <PhotoAttachments form={form} most={MOST_ENTRY_PHOTOS} />
+      <PlantsField seasonId={seasonId} {...form.field('plantIds')} />
+      <DateField label="Date" {...form.field('date')} />
+      <Fold label="Flavour and problems" open={values.flavour !== null || values.problems.length > 0}>
+        <ChoiceField optional label="Flavour, from 1 to 10" options={scoreOptions(10)} {...form.field('flavour')} />
+        <Field label="Problems">
+          <Row wrap>{PROBLEMS.map((problem) => <Chip key={problem} role="checkbox" label={PROBLEM_NAMES[problem]} checked={values.problems.includes(problem)} onPress={() => toggle(problem)} />)}</Row>
+        </Field>
+      </Fold>
+    </FormScreen>
+  );
+}
+
+async function draftOf(db: Parameters<typeof readSetting>[0], key: string): Promise<Partial<Values> | null> {
+  return (await readSetting<Partial<Values>>(db, key)) ?? null;
+}
+
+/** With an id it edits that entry. Otherwise it starts one in a season, about the plants given. */
+export function Composer(): ReactElement | null {
+  const { id, seasonId = '', plantIds } = useLocalSearchParams<{ id?: string; seasonId?: string; plantIds?: string }>();
+  const journal = useJournal();
+  const draftKey = `draft:entry:${id ?? seasonId}`;
+  const entry = useLive(entryById, id ?? '');
+  const draft = useLive(draftOf, draftKey);
+  if (entry === undefined || draft === undefined) return null;
+  if (!entry && (id || !seasonId)) return withoutRecord(null, 'entry');
+  const initial: Values = {
+    text: entry?.text ?? '',
+    date: entry?.date ?? journal.today(),
+    plantIds: entry?.plantIds ?? plantIds?.split(',') ?? [],
+    flavour: entry?.flavour ?? null,
+    problems: entry?.problems ?? [],
+    photos: entry?.media.filter(({ kind }) => kind === 'photo') ?? [],
+    clip: entry?.media.find(({ kind }) => kind === 'audio') ?? null,
+  };
+  return <EntryForm seasonId={entry?.seasonId ?? seasonId} id={id} initial={initial} draftKey={draftKey} draft={draft} />;
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { type ReactElement, useState } from 'react';
+
+import { timeline } from '@/core/queries/entries';
+import type { Season } from '@/core/queries/seasons';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { List, ListHeader } from '@/ui/list';
+import { Screen } from '@/ui/screen';
+import { SearchField } from '@/ui/search-field';
+
+import { useEdit } from '../shell/use-edit';
+import { useLive } from '../shell/use-live';
+import { withSeasonParam } from '../shell/with-season-param';
+import { EntryCard } from './entry-card';
+
+export const JournalScreen = withSeasonParam(function SeasonJournal({ season }: { season: Season }): ReactElement {
+  const [search, setSearch] = useState('');
+  const [limit, setLimit] = useState(20);
+  const entries = useLive(timeline, { seasonId: season.id, search }, limit);
+  const edit = useEdit(season);
+  return (
+    <Screen title="Journal" subtitle={season.name} scroll={false} footer={<Button kind="primary" label="Add journal entry" icon={NotebookPen} onPress={() => edit(() => router.push(`/journal/write?seasonId=${season.id}`))} />}>
+      {entries && (
+        <List
+          data={entries}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <EntryCard entry={item} season={season} />}
+          onEndReached={() => entries.length === limit && setLimit(limit * 2)}
+          ListHeaderComponent={<ListHeader><SearchField label="Search the journal" value={search} onChange={setSearch} /></ListHeader>}
+          ListEmptyComponent={search ? <EmptyState title="No entry matches" message="Search looks at the text, and at plant labels and varieties." /> : <EmptyState title="No entries yet" message="Write, say or photograph what you see, for some plants or the whole garden." />}
+        />
+      )}
+    </Screen>
+  );
+});

@@ -1,0 +1,54 @@
+import Captions from 'lucide-react-native/icons/captions';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { messageOf } from '@/core/domain/refusal';
+import { mediaFileName } from '@/core/media/files';
+import type { NewMedia } from '@/core/media/store-media';
+import { varietyNames } from '@/core/queries/variety-names';
+import { canDictate, transcribe } from '@/platform/dictation';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+
+import { useServices } from '../shell/services';
+import { ClipPlayer, ClipRecorder } from './load-audio';
+
+interface VoiceFieldProps {
+  clip: NewMedia | null;
+  onChange: (clip: NewMedia | null) => void;
+  onRecording: (recording: boolean) => void;
+  onWords: (words: string) => void;
+}
+
+export function VoiceField({ clip, onChange, onRecording, onWords }: VoiceFieldProps): ReactElement {
+  const { journal, files } = useServices();
+  const [dictation, setDictation] = useState<'absent' | 'ready' | 'working'>('absent');
+  const [fault, setFault] = useState<string | null>(null);
+  useEffect(() => void canDictate().then((can) => can && setDictation('ready')), []);
+
+  async function dictate(recorded: NewMedia): Promise<void> {
+    setDictation('working');
+    setFault(null);
+    try {
+      const file = await files.open(mediaFileName(recorded));
+      if (!file) throw new Error('it is not on this device');
+      onWords(await transcribe(file.uri, (await varietyNames(journal.db)).map(({ name }) => name)).finally(file.release));
+    } catch (error) {
+      setFault(`The recording is kept, but it could not be turned into text: ${messageOf(error)}`);
+    }
+    setDictation('ready');
+  }
+
+  if (!clip) return <ClipRecorder onRecording={onRecording} onClip={onChange} />;
+  return (
+    <Column gap="sm">
+      <ClipPlayer clip={clip} />
+      <Row wrap>
+        {dictation !== 'absent' && <Button label={dictation === 'working' ? 'Listening…' : 'Turn into text'} icon={Captions} disabled={dictation === 'working'} onPress={() => void dictate(clip)} />}
+        <Button kind="quiet" label="Remove recording" icon={Trash} onPress={() => onChange(null)} />
+      </Row>
+      {fault && <Notice kind="warning" message={fault} />}
+    </Column>
+  );
+}

@@ -1,0 +1,66 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { addPhotos } from '@/core/commands/media';
+import { countOf } from '@/core/domain/numbers';
+import { gallery, type MediaOwner, ownerName } from '@/core/queries/media';
+import { seasonById } from '@/core/queries/seasons';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { List } from '@/ui/list';
+import { Screen } from '@/ui/screen';
+import { space, WIDTH } from '@/ui/tokens';
+
+import { withoutRecord } from '../shell/missing-screen';
+import { useEdit } from '../shell/use-edit';
+import { useLive } from '../shell/use-live';
+import { useRun } from '../shell/use-run';
+import { PhotoTile } from './photo-tile';
+import { usePhotoPicker } from './use-photo-picker';
+
+const MOST_AT_ONCE = 30;
+const TILE = { padding: space.xs };
+
+export function openGallery({ ownerType, ownerId }: MediaOwner): void {
+  router.push(`/gallery?ownerType=${ownerType}&ownerId=${ownerId}`);
+}
+
+/** The gallery of a plant, a season or a variety. */
+export function GalleryScreen(): ReactElement | null {
+  const { ownerType, ownerId } = useLocalSearchParams<Pick<MediaOwner, keyof MediaOwner>>();
+  const owner = { ownerType, ownerId };
+  const named = useLive(ownerName, owner);
+  const photos = useLive(gallery, owner);
+  const edit = useEdit(useLive(seasonById, named?.seasonId ?? ''));
+  const run = useRun();
+  const picker = usePhotoPicker();
+  const columns = Math.max(3, Math.floor(Math.min(useWindowDimensions().width, WIDTH.wide) / 180));
+  if (!named) return withoutRecord(named, 'gallery');
+  const add = (): void => picker.ask({ title: 'Add photos', limit: MOST_AT_ONCE, onPhoto: (photo) => run(addPhotos, { ...owner, photos: [photo] }) });
+  return (
+    <Screen
+      wide
+      scroll={false}
+      title="Photo Gallery"
+      subtitle={`${named.name} · ${countOf(photos?.length ?? 0, 'photo')}`}
+      footer={
+        <>
+          {picker.status}
+          <Button kind="primary" label="Add photos" icon={Camera} onPress={() => edit(add)} />
+        </>
+      }
+    >
+      {photos && (
+        <List
+          data={photos}
+          numColumns={columns}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <PhotoTile captioned photo={item} owner={owner} style={TILE} />}
+          ListEmptyComponent={<EmptyState title="No photos yet" message="Add one from the camera or your library." />}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import type { ReactElement } from 'react';
+import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { UploadState } from '@/core/queries/media';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { themedStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+
+import { useMediaUri } from './use-media-uri';
+
+const useStyles = themedStyles((colors) => ({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  thumbnail: { aspectRatio: 1, borderRadius: radius.control, backgroundColor: colors.sunken },
+  badge: { position: 'absolute', left: space.xs, bottom: space.xs, maxWidth: '92%', paddingHorizontal: 6, borderRadius: 6, backgroundColor: colors.amberWash },
+}));
+
+interface PhotoProps {
+  id: string;
+  /** The whole photo, in place of a square thumbnail. */
+  full?: boolean;
+  /** Marks a photo that has yet to be uploaded. */
+  uploadState?: UploadState;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The control around it carries the label. */
+export function Photo({ id, full, uploadState = 'uploaded', style }: PhotoProps): ReactElement {
+  const styles = useStyles();
+  const uri = useMediaUri({ id, format: 'jpg', thumbnail: !full });
+  return (
+    <View style={[styles.frame, !full && styles.thumbnail, style]}>
+      {uri && <Image aria-hidden source={{ uri }} resizeMode={full ? 'contain' : 'cover'} fadeDuration={0} style={StyleSheet.absoluteFill} />}
+      {uri === null && <Icon shape={ImageOff} tone="muted" />}
+      {uri === null && full && <Text tone="muted" align="center">This photo isn’t on this device yet.</Text>}
+      {uploadState !== 'uploaded' && (
+        <View style={styles.badge}>
+          <Text variant="small" tone="amber" numberOfLines={1} maxFontSizeMultiplier={1.5}>{uploadState}</Text>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import type { ReactElement } from 'react';
+
+import { saveRecipe } from '@/core/commands/recipes';
+import { messageOf } from '@/core/domain/refusal';
+import { RECIPE_CATEGORIES } from '@/core/domain/vocabulary';
+import { mediaFileName } from '@/core/media/files';
+import { mediaChanges, type NewMedia } from '@/core/media/store-media';
+import { type Recipe, recipeById } from '@/core/queries/recipes';
+import { readPhotoText } from '@/platform/photo-text';
+import { Button } from '@/ui/button';
+import { ChoiceField, scoreOptions, wordOptions } from '@/ui/choice';
+import { DateField } from '@/ui/date-field';
+import { goBack } from '@/ui/go-back';
+import { CheckRow } from '@/ui/list-row';
+import { TextField } from '@/ui/text-field';
+import { toast } from '@/ui/toast';
+
+import { PhotoAttachments } from '../photos/photo-attachments';
+import { FormScreen } from '../shell/form-screen';
+import { withoutRecord } from '../shell/missing-screen';
+import { useServices } from '../shell/services';
+import { blankAsNull, useForm } from '../shell/use-form';
+import { useLive } from '../shell/use-live';
+
+function RecipeForm({ recipe }: { recipe: Recipe | null }): ReactElement {
+  const { journal, files } = useServices();
+  const initial = {
+    title: recipe?.title ?? '',
+    category: recipe?.category ?? 'other',
+    body: recipe?.body ?? '',
+    cooked: recipe?.cooked === 1,
+    lastCookedDate: recipe?.lastCookedDate ?? '',
+    rating: recipe?.rating ?? null,
+    photos: (recipe?.media ?? []) as NewMedia[],
+  };
+  const form = useForm({
+    initial,
+    save: (values, changed) => journal.run(saveRecipe, { id: recipe?.id, ...blankAsNull(changed, 'lastCookedDate'), ...mediaChanges(initial.photos, values.photos) }),
+    onSaved: ({ value: id }) => (recipe ? goBack() : router.replace(`/recipe/${id}`)),
+  });
+  const { photos, cooked, lastCookedDate } = form.values;
+
+  async function readPhotos(read: (uri: string) => Promise<string>): Promise<void> {
+    const pages: string[] = [];
+    for (const photo of photos) {
+      const file = await files.open(mediaFileName(photo));
+      if (file) pages.push(await read(file.uri).finally(file.release));
+    }
+    if (!pages.some(Boolean)) return toast('No text was found in the photos');
+    form.set(({ body }) => ({ body: [body, ...pages].filter(Boolean).join('\n\n') }));
+  }
+  const read = readPhotoText;
+
+  return (
+    <FormScreen title={recipe ? 'Edit recipe' : 'New recipe'} form={form} saveLabel="Save recipe">
+      <TextField label="Title" autoFocus={!recipe} {...form.field('title')} />
+      <ChoiceField label="Category" options={wordOptions(RECIPE_CATEGORIES)} {...form.field('category')} />
+      <PhotoAttachments form={form} most={6} />
+      {read && photos.length > 0 && (
+        <Button label="Read the text in the photos" icon={ScanText} onPress={() => void readPhotos(read).catch((error: unknown) => toast(`The text could not be read (${messageOf(error)})`))} />
+      )}
+      <TextField multiline label="Recipe" style={{ minHeight: 200 }} {...form.field('body')} />
+      <CheckRow label="I have cooked this" value={cooked} onChange={(on) => form.set({ cooked: on, lastCookedDate: lastCookedDate || journal.today() })} />
+      {cooked && <DateField optional label="Last cooked" {...form.field('lastCookedDate')} />}
+      <ChoiceField optional label="Rating" options={scoreOptions(5)} {...form.field('rating')} />
+    </FormScreen>
+  );
+}
+
+export function RecipeEditor(): ReactElement | null {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const recipe = useLive(recipeById, id ?? '');
+  return id && !recipe ? withoutRecord(recipe as null | undefined, 'recipe') : <RecipeForm recipe={recipe ?? null} />;
+}

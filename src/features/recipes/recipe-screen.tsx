@@ -1,0 +1,51 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { deleteRecipe, saveRecipe } from '@/core/commands/recipes';
+import { formatDate } from '@/core/domain/dates';
+import { type Recipe, recipeById } from '@/core/queries/recipes';
+import { Button, IconButton } from '@/ui/button';
+import { capitalised } from '@/ui/choice';
+import { goBack } from '@/ui/go-back';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { PhotoStrip } from '../photos/photo-tile';
+import { withoutRecord } from '../shell/missing-screen';
+import { useJournal } from '../shell/services';
+import { useEdit } from '../shell/use-edit';
+import { useLive } from '../shell/use-live';
+import { useRun } from '../shell/use-run';
+
+export function recipeFacts({ category, cooked, lastCookedDate, rating }: Pick<Recipe, 'category' | 'cooked' | 'lastCookedDate' | 'rating'>): string {
+  const cooking = cooked ? `Cooked${lastCookedDate ? ` ${formatDate(lastCookedDate)}` : ''}` : 'Not cooked yet';
+  return [capitalised(category), cooking, rating && `Rated ${rating} of 5`].filter(Boolean).join(' · ');
+}
+
+export function RecipeScreen(): ReactElement | null {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const recipe = useLive(recipeById, id);
+  const journal = useJournal();
+  const edit = useEdit();
+  const run = useRun();
+  if (!recipe) return withoutRecord(recipe, 'recipe');
+  return (
+    <Screen
+      title={recipe.title}
+      subtitle={recipeFacts(recipe)}
+      actions={
+        <>
+          <IconButton label="Edit recipe" icon={Pencil} onPress={() => edit(() => router.push(`/recipe/edit?id=${id}`))} />
+          <IconButton label="Delete recipe" icon={Trash} onPress={() => void run(deleteRecipe, id, `Deleted ${recipe.title}`).then(({ ok }) => ok && goBack())} />
+        </>
+      }
+      footer={<Button kind="primary" label="Cooked it today" icon={ChefHat} onPress={() => edit(() => void run(saveRecipe, { id, cooked: true, lastCookedDate: journal.today() }, 'Marked as cooked'))} />}
+    >
+      <PhotoStrip photos={recipe.media} owner={{ ownerType: 'recipe', ownerId: id }} />
+      {recipe.body !== '' && <Text selectable>{recipe.body}</Text>}
+    </Screen>
+  );
+}

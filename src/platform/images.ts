@@ -1,0 +1,41 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { type ImagePickerOptions, launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+
+import { fitWithin, type Jpeg, type PickedImage } from '@/core/media/photos';
+
+/** The system's library picker asks for no permission, but a device's policy can still refuse it. */
+export async function pickImages(source: 'camera' | 'library', limit: number): Promise<PickedImage[] | 'denied'> {
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
+  const options: ImagePickerOptions = { mediaTypes: ['images'], exif: true, quality: 1 };
+  try {
+    const { assets } = await (source === 'camera' ? launchCameraAsync(options) : launchImageLibraryAsync({ ...options, allowsMultipleSelection: limit > 1, selectionLimit: limit }));
+    return (assets ?? []).map(({ uri, fileName, fileSize, exif }) => ({
+      uri,
+      name: fileName ?? 'This photo',
+      size: fileSize ?? new File(uri).size,
+      takenAt: async () => exif?.DateTimeOriginal as string | undefined,
+      release: () => {},
+    }));
+  } catch (error) {
+    if (/permission/i.test(String((error as { code?: string }).code))) return 'denied';
+    throw error;
+  }
+}
+
+/** Draws the image afresh, upright and within each size in turn, which leaves all of its metadata behind. */
+export async function encodeJpegs(uri: string, longSides: readonly number[]): Promise<Jpeg[]> {
+  const jpegs: Jpeg[] = [];
+  let image = await ImageManipulator.manipulate(uri).renderAsync();
+  for (const longSide of longSides) {
+    const larger = image;
+    image = await ImageManipulator.manipulate(larger).resize(fitWithin(larger, longSide)).renderAsync();
+    larger.release();
+    const { uri: saved, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.82 });
+    const file = new File(saved);
+    jpegs.push({ bytes: await file.bytes(), width, height });
+    file.delete();
+  }
+  image.release();
+  return jpegs;
+}

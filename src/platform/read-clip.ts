@@ -1,0 +1,11 @@
+import { File } from 'expo-file-system';
+
+export interface Clip {
+  bytes: Uint8Array<ArrayBuffer>;
+  format: 'm4a' | 'webm';
+}
+
+/** Takes a finished recording out of the recorder's temporary place. */
+export async function readClip(uri: string): Promise<Clip> {
+  return { bytes: await new File(uri).bytes(), format: 'm4a' };
+}
