@@ -1,1 +1,1 @@
-export { LazyImportScreen as default } from '@/features/import';
+export { ImportScreen as default } from '@/features/shell/rare-screens';

@@ -5,13 +5,13 @@ import { foldName } from '@/core/domain/names';
 
 import { Chip } from './chip';
 import type { Option } from './choice';
-import type { FieldProps } from './field';
+import { Field, type FieldProps } from './field';
 import { Icon } from './icon';
 import { CheckRow } from './list-row';
 import { SearchField } from './search-field';
 import { Sheet } from './sheet';
 import { Text } from './text';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 
 const SEARCH_FROM = 12;
 const MOST_SHOWN = 60;
@@ -75,5 +75,13 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
       />
       {open && <OptionsSheet {...props} onClose={() => setOpen(false)} />}
     </>
+  );
+}
+
+export function SelectField<Value>(props: SelectProps<Value>): ReactElement {
+  return (
+    <Field label={props.label} error={props.error} hint={props.hint}>
+      <Row><Select {...props} /></Row>
+    </Field>
   );
 }

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/features/shell/missing-screen';
+export { SeasonsScreen as default } from '@/features/seasons/seasons-screen';

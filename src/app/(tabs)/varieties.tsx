@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/features/shell/missing-screen';
+export { VarietiesScreen as default } from '@/features/varieties/varieties-screen';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { dateInput, optionalText } from '../domain/inputs';
+import { dateInput, optionalText, wholeNumber } from '../domain/inputs';
 import { found, refuse, validate } from '../domain/refusal';
 import type { MediaChanges } from '../media/store-media';
 import { entryById } from '../queries/entries';
@@ -10,12 +10,11 @@ import { changeMedia } from './media';
 
 export const MOST_ENTRY_PHOTOS = 6;
 
-const SCORE = 'A flavour score is a whole number from 1 to 10';
 const entrySchema = v.object({
   date: dateInput,
   text: v.pipe(optionalText(), v.transform((text) => text ?? '')),
   plantIds: v.optional(v.array(v.string()), []),
-  flavour: v.nullish(v.pipe(v.number(SCORE), v.integer(SCORE), v.minValue(1, SCORE), v.maxValue(10, SCORE)), null),
+  flavour: v.nullish(wholeNumber(1, 10, 'A flavour score is a whole number from 1 to 10'), null),
   problems: v.optional(v.array(v.string()), []),
 });
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { optionalDate, optionalText, requiredName } from '../domain/inputs';
+import { optionalDate, optionalText, requiredName, wholeNumber } from '../domain/inputs';
 import { found, validate } from '../domain/refusal';
 import { RECIPE_CATEGORIES } from '../domain/vocabulary';
 import type { MediaChanges } from '../media/store-media';
@@ -14,7 +14,7 @@ const recipeSchema = v.object({
   body: v.pipe(optionalText(), v.transform((text) => text ?? '')),
   cooked: v.optional(v.boolean(), false),
   lastCookedDate: optionalDate,
-  rating: v.nullish(v.picklist([1, 2, 3, 4, 5], 'Rate it from 1 to 5') as v.GenericSchema<number>, null),
+  rating: v.nullish(wholeNumber(1, 5, 'Rate it from 1 to 5'), null),
 });
 
 /** Creates a recipe, or with an id edits one. */

@@ -1,5 +1,5 @@
 import { defineCommand } from '../store/command';
-import { toRow, VERSION_COLUMNS } from '../store/records';
+import { deletedWith } from '../store/records';
 import type { Row } from '../store/row';
 import type { Draft } from '../store/transaction';
 
@@ -11,7 +11,7 @@ export function revived({ table, id, payload: { deletedWith: _gone, ...payload }
 export const restoreRecord = defineCommand({
   access: 'exempt',
   async run(tx, row: Row) {
-    const companions = row.deleted ? await tx.db.selectFrom('record').select(VERSION_COLUMNS).where('deletedWith', '=', row.id).execute() : [];
-    await tx.put([row, ...companions.map(toRow)].map(revived));
+    const companions = row.deleted ? await deletedWith(tx.db, row.id) : [];
+    await tx.put([row, ...companions].map(revived));
   },
 });

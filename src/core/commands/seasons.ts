@@ -2,10 +2,12 @@ import * as v from 'valibot';
 
 import { type IsoDate, yearOf } from '../domain/dates';
 import { dateInput, optionalDate, requiredName } from '../domain/inputs';
+import { labelCounter } from '../domain/labels';
 import { foldName } from '../domain/names';
 import { found, refuse, validate } from '../domain/refusal';
 import { defineCommand } from '../store/command';
 import type { Transaction } from '../store/transaction';
+import { createPlants } from './plants';
 import { createRegions } from './regions';
 
 export interface SeasonInput {
@@ -44,9 +46,12 @@ async function checkSeason(
 
 export const startSeason = defineCommand({
   access: 'gated',
-  async run(tx, input: SeasonInput & { regionNames?: readonly string[] }) {
+  async run(tx, { regionNames = [], plants = [], ...input }: SeasonInput & { regionNames?: readonly string[]; plants?: readonly { varietyName: string; regionName?: string }[] }) {
     const id = await tx.create('season', { ...(await checkSeason(tx, input)), status: 'active' });
-    await createRegions(tx, id, input.regionNames ?? []);
+    const regionIds = await createRegions(tx, id, regionNames);
+    const nextLabel = labelCounter([]);
+    const placed = plants.map(({ varietyName, regionName = '' }) => ({ varietyName, label: nextLabel(`${varietyName} `), regionId: regionIds[regionNames.indexOf(regionName)] }));
+    if (placed.length > 0) await createPlants(tx, id, placed);
     return id;
   },
 });

@@ -35,3 +35,7 @@ export const dateInput: v.GenericSchema<string> = v.pipe(
 );
 
 export const optionalDate = v.nullish(dateInput, null);
+
+export function wholeNumber(min: number, max: number, message: string): v.GenericSchema<number> {
+  return v.pipe(v.number(message), v.integer(message), v.minValue(min, message), v.maxValue(max, message));
+}

@@ -8,6 +8,7 @@ export interface Scope {
   seasonId?: string;
   varietyId?: string;
   plantId?: string;
+  seedLotId?: string;
 }
 
 /** Null means unknown: there were harvests, but none with that figure. */
@@ -46,8 +47,8 @@ const TOTALS = sql`
   max(heaviestFruitG) as heaviestFruitG`;
 
 /** A condition on the table `plant`. */
-export function plantsIn({ seasonId, varietyId, plantId }: Scope): RawBuilder<boolean> {
-  const conditions = Object.entries({ seasonId, varietyId, id: plantId })
+export function plantsIn({ plantId, ...columns }: Scope): RawBuilder<boolean> {
+  const conditions = Object.entries({ ...columns, id: plantId })
     .filter(([, id]) => id !== undefined)
     .map(([column, id]) => sql`plant.${sql.id(column)} = ${id}`);
   return sql<boolean>`${sql.join([sql`true`, ...conditions], sql` and `)}`;

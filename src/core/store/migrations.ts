@@ -31,8 +31,8 @@ export interface LocalTables {
   };
   /** This device's own settings and drafts, as JSON. They never sync. */
   setting: { key: string; value: string };
-  /** The sync batches that this device has applied. */
-  appliedBatch: { name: string };
+  /** The sync cursor. `listed`: it has been seen in the cloud folder. `covered`: another file holds its rows too. */
+  appliedBatch: { name: string; listed: 0 | 1; covered: 0 | 1 };
   /** Uploads that have been tried and haven't gone through. With a `failure`, one waits for the grower's retry. */
   upload: { mediaId: string; attempts: number; nextAttemptAt: number; failure: string | null };
 }
@@ -55,7 +55,7 @@ const STEPS: readonly (readonly string[])[] = [
       payload text not null, replacedAt integer not null)`,
     'create index replaced_when on replaced (replacedAt)',
     'create table setting (key text primary key, value text not null)',
-    'create table appliedBatch (name text primary key)',
+    'create table appliedBatch (name text primary key, listed integer not null, covered integer not null)',
     'create table upload (mediaId text primary key, attempts integer not null, nextAttemptAt integer not null, failure text)',
   ],
 ];

@@ -88,3 +88,8 @@ export async function* allRows(db: Db, table?: string): AsyncGenerator<StoredRow
     after = records[records.length - 1]!.rowid;
   }
 }
+
+/** The tombstones of what was deleted along with a record. */
+export async function deletedWith(db: Db, id: string): Promise<Row[]> {
+  return (await db.selectFrom('record').select(VERSION_COLUMNS).where('deletedWith', '=', id).execute()).map(toRow);
+}

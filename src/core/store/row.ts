@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 export type Payload = Record<string, unknown>;
 
 /** One version of one record: what is stored, synced and backed up. */
@@ -33,3 +35,15 @@ export function supersedes(row: Row, other: Row): boolean {
 export function stamp(now: number, previous: Row | undefined): number {
   return previous ? Math.max(now, previous.updatedAt + 1) : now;
 }
+
+/** The latest instant that a date can hold. */
+const LATEST_STAMP = 8.64e15;
+
+/** The shape of a row that comes from outside. Its payload may hold anything. */
+export const rowSchema: v.GenericSchema<unknown, Row> = v.object({
+  table: v.string(),
+  id: v.string(),
+  updatedAt: v.pipe(v.number(), v.integer(), v.minValue(-LATEST_STAMP), v.maxValue(LATEST_STAMP)),
+  deleted: v.boolean(),
+  payload: v.custom<Payload>((payload) => typeof payload === 'object' && payload !== null && !Array.isArray(payload)),
+});

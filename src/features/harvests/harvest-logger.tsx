@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share-2';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { deleteHarvest, editHarvest, logHarvest } from '@/core/commands/harvests';
@@ -17,13 +16,14 @@ import { Fold } from '@/ui/section';
 import { TextField } from '@/ui/text-field';
 
 import { ArchivedNotice } from '../shell/archived-notice';
+import { DeleteButton } from '../shell/delete-button';
 import { FormScreen } from '../shell/form-screen';
 import { withoutRecord } from '../shell/missing-screen';
 import { useWeightUnit } from '../shell/preferences';
 import { useJournal } from '../shell/services';
 import { useForm } from '../shell/use-form';
 import { useLive } from '../shell/use-live';
-import { toastWithUndo, useRun } from '../shell/use-run';
+import { toastWithUndo } from '../shell/use-run';
 import {
   blankHarvest,
   harvestChanges,
@@ -36,7 +36,6 @@ import { WeightField } from './weight-field';
 function HarvestForm({ plant, harvest }: { plant: PlantDetail; harvest?: LoggedHarvest }): ReactElement {
   const journal = useJournal();
   const unit = useWeightUnit();
-  const run = useRun();
   const form = useForm<HarvestValues, string | void>({
     initial: harvest ? harvestValues(harvest, unit) : blankHarvest(journal.today()),
     save: (values, changed) =>
@@ -52,12 +51,6 @@ function HarvestForm({ plant, harvest }: { plant: PlantDetail; harvest?: LoggedH
   const { date } = form.values;
   const warning = isDate(date) && harvestDateWarning(date, { ...plant, today: journal.today() });
 
-  async function remove(id: string): Promise<void> {
-    if (!(await run(deleteHarvest, id, 'Deleted the harvest')).ok) return;
-    form.release();
-    goBack();
-  }
-
   return (
     <FormScreen
       title={harvest ? 'Harvest' : 'Log harvest'}
@@ -72,7 +65,7 @@ function HarvestForm({ plant, harvest }: { plant: PlantDetail; harvest?: LoggedH
               icon={Share}
               onPress={() => router.push(`/post?harvestId=${harvest.id}`)}
             />
-            <IconButton label="Delete harvest" icon={Trash} onPress={() => void remove(harvest.id)} />
+            <DeleteButton what="harvest" command={deleteHarvest} id={harvest.id} form={form} />
           </>
         )
       }

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { deleteEntry, MOST_ENTRY_PHOTOS, saveEntry } from '@/core/commands/entries';
@@ -7,7 +6,7 @@ import { PROBLEM_NAMES, PROBLEMS } from '@/core/domain/vocabulary';
 import { mediaChanges, type NewMedia } from '@/core/media/store-media';
 import { type Entry, entryById } from '@/core/queries/entries';
 import { readSetting, writeSetting } from '@/core/store/settings';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { ChoiceField, scoreOptions } from '@/ui/choice';
 import { DateField } from '@/ui/date-field';
@@ -20,13 +19,13 @@ import { TextField } from '@/ui/text-field';
 import { toast } from '@/ui/toast';
 
 import { PhotoAttachments } from '../photos/photo-attachments';
+import { DeleteButton } from '../shell/delete-button';
 import { FormScreen } from '../shell/form-screen';
 import { withoutRecord } from '../shell/missing-screen';
 import { reportFailure } from '../shell/report-failure';
 import { useJournal } from '../shell/services';
 import { useForm } from '../shell/use-form';
 import { useLive } from '../shell/use-live';
-import { useRun } from '../shell/use-run';
 import { PlantsField } from './plants-field';
 import { VoiceField } from './voice-field';
 
@@ -36,7 +35,6 @@ const mediaIn = ({ photos, clip }: Values): NewMedia[] => (clip ? [...photos, cl
 
 function EntryForm({ seasonId, id, initial, draftKey, draft }: { seasonId: string; id?: string; initial: Values; draftKey: string; draft: Partial<Values> | null }): ReactElement {
   const journal = useJournal();
-  const run = useRun();
   const [recording, setRecording] = useState(false);
   const [restored, setRestored] = useState(draft !== null);
   const form = useForm({
@@ -62,7 +60,7 @@ function EntryForm({ seasonId, id, initial, draftKey, draft }: { seasonId: strin
       title={id ? 'Edit entry' : 'New entry'}
       form={form}
       saveLabel="Save entry"
-      actions={id && <IconButton label="Delete entry" icon={Trash} onPress={() => void run(deleteEntry, id, 'Deleted the entry').then(({ ok }) => ok && goBack())} />}
+      actions={id && <DeleteButton what="entry" command={deleteEntry} id={id} form={form} />}
     >
       {restored && (
         <Notice message="This is the draft that you left.">

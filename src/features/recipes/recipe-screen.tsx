@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { deleteRecipe, saveRecipe } from '@/core/commands/recipes';
@@ -9,11 +8,11 @@ import { formatDate } from '@/core/domain/dates';
 import { type Recipe, recipeById } from '@/core/queries/recipes';
 import { Button, IconButton } from '@/ui/button';
 import { capitalised } from '@/ui/choice';
-import { goBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
 import { PhotoStrip } from '../photos/photo-tile';
+import { DeleteButton } from '../shell/delete-button';
 import { withoutRecord } from '../shell/missing-screen';
 import { useJournal } from '../shell/services';
 import { useEdit } from '../shell/use-edit';
@@ -39,7 +38,7 @@ export function RecipeScreen(): ReactElement | null {
       actions={
         <>
           <IconButton label="Edit recipe" icon={Pencil} onPress={() => edit(() => router.push(`/recipe/edit?id=${id}`))} />
-          <IconButton label="Delete recipe" icon={Trash} onPress={() => void run(deleteRecipe, id, `Deleted ${recipe.title}`).then(({ ok }) => ok && goBack())} />
+          <DeleteButton what="recipe" command={deleteRecipe} id={id} />
         </>
       }
       footer={<Button kind="primary" label="Cooked it today" icon={ChefHat} onPress={() => edit(() => void run(saveRecipe, { id, cooked: true, lastCookedDate: journal.today() }, 'Marked as cooked'))} />}

@@ -6,7 +6,7 @@ import { harvest } from './harvests';
 import { highlight } from './highlights';
 import { entry } from './journal';
 import { media } from './media';
-import { receipt } from './receipts';
+import { receipt, uploadPolicy } from './receipts';
 import { recipe } from './recipes';
 import { seedLot, variety } from './varieties';
 import { verdict } from './verdicts';
@@ -26,6 +26,7 @@ const definitions = {
   recipe,
   media,
   receipt,
+  uploadPolicy,
   entitlement,
 };
 

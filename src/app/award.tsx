@@ -1,0 +1,1 @@
+export { AwardEditor as default } from '@/features/highlights/award-editor';

@@ -1,0 +1,1 @@
+export { GrowAgainScreen as default } from '@/features/grow-again/grow-again-screen';

@@ -1,0 +1,1 @@
+export { SeedLotEditor as default } from '@/features/seeds/seed-lot-editor';

@@ -1,0 +1,1 @@
+export { SeedBoxScreen as default } from '@/features/seeds/seed-box-screen';

@@ -1,0 +1,1 @@
+export { VarietyEditor as default } from '@/features/varieties/variety-editor';

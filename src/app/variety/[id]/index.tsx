@@ -1,0 +1,1 @@
+export { VarietyScreen as default } from '@/features/varieties/variety-screen';

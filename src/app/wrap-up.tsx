@@ -1,0 +1,1 @@
+export { WrapUpScreen as default } from '@/features/seasons/wrap-up-screen';

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { countOf } from '@/core/domain/numbers';
+import { seasonsWithTotals } from '@/core/queries/season-figures';
+import { Button } from '@/ui/button';
+import { WeightBars } from '@/ui/charts/weight-bars';
+import { Column, Columns, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+
+import { useWeigh, useWeightUnit } from '../shell/preferences';
+import { TabScreen } from '../shell/tab-screen';
+import { useEdit } from '../shell/use-edit';
+import { useLive } from '../shell/use-live';
+
+export function SeasonsScreen(): ReactElement {
+  const seasons = useLive(seasonsWithTotals) ?? [];
+  const weigh = useWeigh();
+  const unit = useWeightUnit();
+  const edit = useEdit();
+  const bars = seasons.flatMap(({ name, totals }) => (totals?.harvests ? { label: name.slice(0, 9), grams: totals.grams } : [])).reverse();
+  return (
+    <TabScreen
+      title="Seasons"
+      footer={
+        <Row wrap>
+          {seasons.length > 1 && <Button grow label="Compare seasons" text="Compare" icon={Columns3} onPress={() => router.push('/compare')} />}
+          <Button grow kind="primary" label="Start a new season" text="New season" icon={Plus} onPress={() => edit(() => router.push('/new-season'))} />
+        </Row>
+      }
+    >
+      <Columns when="wide">
+        <Column>
+          {seasons.map(({ id, name, status, totals }) => (
+            <ListRow
+              key={id}
+              title={name}
+              detail={[countOf(totals?.plants ?? 0, 'plant'), status === 'archived' && 'Archived'].filter(Boolean).join(' · ')}
+              value={weigh(totals ? totals.grams : 0)}
+              valueDetail={countOf(totals?.harvests ?? 0, 'harvest')}
+              onPress={() => router.push(`/season/${id}`)}
+            />
+          ))}
+        </Column>
+        {bars.length > 1 && <WeightBars title="Weight by season" across="Season" bars={bars} unit={unit} />}
+      </Columns>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,2 @@
+export { ImportScreen } from '../import/import-screen';
+export { ExportScreen } from '../sharing/export-screen';

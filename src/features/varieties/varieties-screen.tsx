@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import Bean from 'lucide-react-native/icons/bean';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { type ReactElement, useState } from 'react';
+
+import { foldName } from '@/core/domain/names';
+import { countOf } from '@/core/domain/numbers';
+import { varietyList, type VarietyListing } from '@/core/queries/varieties';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { type Figure, useSorted } from '@/ui/figure-table';
+import { Column, Row } from '@/ui/layout';
+import { List, ListHeader } from '@/ui/list';
+import { ListRow } from '@/ui/list-row';
+import { SearchField } from '@/ui/search-field';
+import { TomatoMark } from '@/ui/tomato-mark';
+
+import { useWeigh } from '../shell/preferences';
+import { TabScreen } from '../shell/tab-screen';
+import { useLive } from '../shell/use-live';
+
+const SORTS: Pick<Figure<VarietyListing>, 'label' | 'rank'>[] = [
+  { label: 'Weight', rank: ({ grams }) => grams },
+  { label: 'Seasons', rank: ({ seasons }) => seasons },
+];
+
+export function VarietiesScreen(): ReactElement {
+  const varieties = useLive(varietyList);
+  const [search, setSearch] = useState('');
+  const wanted = foldName(search);
+  const [sorted, sortControl] = useSorted(varieties?.filter(({ nameKey }) => nameKey.includes(wanted)) ?? [], SORTS);
+  const weigh = useWeigh();
+  return (
+    <TabScreen
+      title="Varieties"
+      scroll={false}
+      footer={
+        <Row wrap>
+          <Button grow label="Seed box" icon={Bean} onPress={() => router.push('/seeds')} />
+          <Button grow kind="primary" label="Grow again" icon={Repeat} onPress={() => router.push('/grow-again')} />
+        </Row>
+      }
+    >
+      {varieties && (
+        <List
+          data={sorted}
+          keyExtractor={({ id }) => id}
+          ListHeaderComponent={
+            <ListHeader>
+              <Row wrap>
+                <Column grow style={{ minWidth: 170 }}><SearchField label="Search varieties" value={search} onChange={setSearch} /></Column>
+                {sortControl}
+              </Row>
+            </ListHeader>
+          }
+          ListEmptyComponent={search ? <EmptyState title="No variety matches" message="Try part of its name." /> : <EmptyState title="No varieties yet" message="A variety appears here once you add a plant or a seed lot of it." />}
+          renderItem={({ item: { id, name, fruitColor, seasons, plants, grams } }) => (
+            <ListRow
+              title={name}
+              detail={seasons === 0 ? 'Not grown yet' : [countOf(seasons, 'season'), plants && countOf(plants, 'plant')].filter(Boolean).join(' · ')}
+              value={seasons === 0 ? null : weigh(grams)}
+              leading={<TomatoMark color={fruitColor} />}
+              onPress={() => router.push(`/variety/${id}`)}
+            />
+          )}
+        />
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { editVariety } from '@/core/commands/varieties';
+import { parseDecimal } from '@/core/domain/numbers';
+import { FRUIT_COLORS, FRUIT_TYPES, GROWTH_HABITS } from '@/core/domain/vocabulary';
+import { type Variety, varietyById, varietyNamed } from '@/core/queries/varieties';
+import { ChoiceField, wordOptions } from '@/ui/choice';
+import { confirm } from '@/ui/confirm';
+import { goBack } from '@/ui/go-back';
+import { TextField } from '@/ui/text-field';
+import { TomatoMark } from '@/ui/tomato-mark';
+
+import { FormScreen } from '../shell/form-screen';
+import { withoutRecord } from '../shell/missing-screen';
+import { useJournal } from '../shell/services';
+import { useForm } from '../shell/use-form';
+import { useLive } from '../shell/use-live';
+import { toastWithUndo } from '../shell/use-run';
+
+function VarietyForm({ variety }: { variety: Variety }): ReactElement {
+  const journal = useJournal();
+  const { id, name, fruitColor, fruitType, growthHabit } = variety;
+
+  async function wantsMerge(newName: string): Promise<boolean> {
+    const other = await varietyNamed(journal.db, newName);
+    if (!other || other.id === id) return false;
+    return confirm({ title: `Merge into ${other.name}?`, message: `You already have ${other.name}. Merged with ${name}, it keeps the plants, harvests, seeds, photos and notes of both.`, confirmLabel: 'Merge them' });
+  }
+
+  const form = useForm({
+    initial: { name, fruitColor, fruitType, growthHabit, breeder: variety.breeder ?? '', series: variety.series ?? '', catalogDaysToMaturity: String(variety.catalogDaysToMaturity ?? ''), notes: variety.notes ?? '' },
+    save: async (values, { catalogDaysToMaturity: days, ...changed }) =>
+      journal.run(editVariety, { id, ...changed, ...(days !== undefined && { catalogDaysToMaturity: parseDecimal(days) }), merge: await wantsMerge(values.name) }),
+    onSaved({ before }) {
+      goBack();
+      toastWithUndo(journal, 'Variety saved', before);
+    },
+  });
+  return (
+    <FormScreen title="Edit variety" form={form} saveLabel="Save variety">
+      <TextField label="Name" autoCorrect={false} {...form.field('name')} />
+      <ChoiceField optional label="Fruit colour" options={wordOptions(FRUIT_COLORS).map((option) => ({ ...option, leading: <TomatoMark color={option.value} size={20} /> }))} {...form.field('fruitColor')} />
+      <ChoiceField optional label="Type" options={wordOptions(FRUIT_TYPES)} {...form.field('fruitType')} />
+      <ChoiceField optional label="Growth habit" options={wordOptions(GROWTH_HABITS)} {...form.field('growthHabit')} />
+      <TextField label="Breeder" {...form.field('breeder')} />
+      <TextField label="Series" {...form.field('series')} />
+      <TextField label="Days to maturity in the catalogue" inputMode="numeric" {...form.field('catalogDaysToMaturity')} />
+      <TextField multiline label="Notes" {...form.field('notes')} />
+    </FormScreen>
+  );
+}
+
+export function VarietyEditor(): ReactElement | null {
+  const variety = useLive(varietyById, useLocalSearchParams<{ id: string }>().id);
+  return variety ? <VarietyForm variety={variety} /> : withoutRecord(variety, 'variety');
+}

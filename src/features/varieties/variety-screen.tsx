@@ -1,0 +1,85 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+
+import { deleteVariety } from '@/core/commands/varieties';
+import { countOf } from '@/core/domain/numbers';
+import { gallery } from '@/core/queries/media';
+import { seedLots } from '@/core/queries/seed-lots';
+import { type Variety, varietyById, varietyHistory } from '@/core/queries/varieties';
+import { Button, IconButton } from '@/ui/button';
+import { WeightBars } from '@/ui/charts/weight-bars';
+import { capitalised } from '@/ui/choice';
+import { FigureRow, SomeRows } from '@/ui/figure-table';
+import { Column, Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Stats } from '@/ui/stats';
+import { Text } from '@/ui/text';
+import { TomatoMark } from '@/ui/tomato-mark';
+
+import { VerdictCard } from '../grow-again/verdict-card';
+import { openGallery } from '../photos/gallery-screen';
+import { PhotoStrip } from '../photos/photo-tile';
+import { usePerformanceFigures } from '../seasons/performance-figures';
+import { SeedLotRow } from '../seeds/seed-box-screen';
+import { DeleteButton } from '../shell/delete-button';
+import { withoutRecord } from '../shell/missing-screen';
+import { useWeightUnit } from '../shell/preferences';
+import { useEdit } from '../shell/use-edit';
+import { useLive } from '../shell/use-live';
+
+function VarietyDetail({ variety }: { variety: Variety }): ReactElement {
+  const { id, name, breeder, series, catalogDaysToMaturity: catalogDays } = variety;
+  const owner = { ownerType: 'variety', ownerId: id } as const;
+  const { lifetime, seasons = [] } = useLive(varietyHistory, id) ?? {};
+  const lots = useLive(seedLots, { varietyId: id });
+  const photos = useLive(gallery, owner, 6);
+  const { plants, weight, perPlant, fruit, averageFruit, maturity } = usePerformanceFigures();
+  const unit = useWeightUnit();
+  const edit = useEdit();
+  const traits = [variety.fruitColor, variety.fruitType, variety.growthHabit].filter(Boolean).join(', ');
+  const facts = [capitalised(traits), breeder && `Breeder: ${breeder}`, series && `Series: ${series}`, catalogDays && `The catalogue says ${countOf(catalogDays, 'day')} to maturity`].filter(Boolean);
+
+  return (
+    <Screen
+      title={name}
+      subtitle={lifetime ? `Grown in ${countOf(lifetime.seasons, 'season')}` : null}
+      actions={
+        <>
+          <IconButton label="Edit variety" icon={Pencil} onPress={() => edit(() => router.push(`/variety/${id}/edit`))} />
+          <DeleteButton what="variety" command={deleteVariety} id={id} />
+        </>
+      }
+    >
+      <Column gap="md">
+        <Row gap="md">
+          <TomatoMark color={variety.fruitColor} size={64} />
+          <Text tone="muted">{facts.join('\n') || 'Add its colour, type and breeder with the pencil above.'}</Text>
+        </Row>
+        {lifetime && <Stats stats={[{ label: 'Lifetime weight', value: weight.text(lifetime) }, { label: 'Average days to maturity', value: maturity.text(lifetime) }]} />}
+        {variety.notes && <Text selectable>{variety.notes}</Text>}
+      </Column>
+      <VerdictCard varietyId={id} name={name} />
+      {seasons.length > 0 && (
+        <Section title="By season">
+          {seasons.length > 1 && <WeightBars title="Weight per plant" across="Season" unit={unit} bars={seasons.map((season) => ({ label: season.name.slice(0, 9), grams: season.gramsPerPlant }))} />}
+          <SomeRows items={[...seasons].reverse()} render={(season) => <FigureRow key={season.seasonId} item={season} figures={[plants, weight, perPlant, fruit, averageFruit, maturity]} onPress={() => router.push(`/season/${season.seasonId}`)} />} />
+        </Section>
+      )}
+      <Section title="Seed inventory" action={<Button kind="quiet" label="Add seed lot" onPress={() => edit(() => router.push(`/seed-lot?varietyId=${id}`))} />}>
+        {lots?.length === 0 && <Text tone="muted">No seed of this variety is recorded.</Text>}
+        <SomeRows items={lots ?? []} render={(lot) => <SeedLotRow key={lot.id} lot={lot} ofVariety />} />
+      </Section>
+      <Section title="Photos" action={<Button kind="quiet" label="Gallery" onPress={() => openGallery(owner)} />}>
+        {photos?.length === 0 && <Text tone="muted">Photos of its plants gather here, and the gallery takes its own.</Text>}
+        <PhotoStrip photos={photos ?? []} owner={owner} />
+      </Section>
+    </Screen>
+  );
+}
+
+export function VarietyScreen(): ReactElement | null {
+  const variety = useLive(varietyById, useLocalSearchParams<{ id: string }>().id);
+  return variety ? <VarietyDetail variety={variety} /> : withoutRecord(variety, 'variety');
+}
