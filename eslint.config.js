@@ -50,7 +50,7 @@ function layer(folder, patterns, paths = []) {
 const notOnHermes = (property, object) => ({ object, property, message: 'Hermes lacks it.' });
 
 module.exports = defineConfig([
-  { ignores: ['dist/', '.tools/', '.expo/', 'android/', 'ios/', 'test-results/'] },
+  { ignores: ['dist/', '.tools/', '.expo/', 'android/', 'ios/', 'test-results/', '**/scratch-*'] },
   expo,
   {
     // tsc and the bundler check these, and far faster.

@@ -5,7 +5,7 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 config.resolver.blockList = [
   config.resolver.blockList,
-  new RegExp(`^${__dirname}/(\\.tools|dist|data|test-results)/`),
+  new RegExp(`^${__dirname}/(\\.tools|dist|test-results)/`),
 ].flat();
 
 // A module is run when it is first used, so a launch pays only for the first screen.

@@ -11,5 +11,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: chromiumOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    serviceWorkers: 'block',
+    launchOptions: chromiumOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
 });

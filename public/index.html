@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#FBF6EA" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#191511" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Tomato Garden Journal</title>
     <style>
       html,

@@ -39,10 +39,16 @@ function nodeFor(task) {
   );
 }
 
+// npm runs `prepare` when it packs this package or installs it from git, and needlessly after a plain install here.
+const [asked, ...args] = process.argv.slice(2);
+const packing = process.env.npm_command === 'pack' || Boolean(process.env._PACOTE_NO_PREPARE_);
+if (asked === 'prepare' && !packing && existsSync(join(root, '.git'))) process.exit(0);
+const task = asked === 'prepare' ? 'build' : asked;
+
 installPackages();
-const node = nodeFor(process.argv[2]);
+const node = nodeFor(task);
 const loader = pathToFileURL(join(root, 'node_modules/tsx/dist/loader.mjs')).href;
-const child = spawn(node, ['--import', loader, join(root, 'scripts/tasks.ts'), ...process.argv.slice(2)], {
+const child = spawn(node, ['--import', loader, join(root, 'scripts/tasks.ts'), task, ...args], {
   cwd: root,
   stdio: 'inherit',
   env: {

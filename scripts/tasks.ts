@@ -1,7 +1,10 @@
-import { buildWeb } from './build-web';
+import { pathToFileURL } from 'node:url';
+
+import { build } from './build';
 import { chromiumOptions } from './chromium';
 import { exec } from './exec';
 import { fail } from './programs.mjs';
+import { rclone, seaweed } from './test-servers';
 
 function lint(args: string[] = []): void {
   exec('eslint', [
@@ -19,12 +22,14 @@ function types(): void {
 }
 
 function jest(args: string[] = []): void {
-  exec('jest', args);
+  exec('jest', args, { env: { RCLONE: rclone(), WEED: seaweed() } });
 }
 
-function e2e(args: string[] = []): void {
-  buildWeb();
-  exec('playwright', ['test', ...args], { env: { CHROMIUM: chromiumOptions().executablePath } });
+async function e2e(args: string[] = []): Promise<void> {
+  await build();
+  exec('playwright', ['test', ...args], {
+    env: { CHROMIUM: chromiumOptions().executablePath, RCLONE: rclone() },
+  });
 }
 
 /** Compiles both phone bundles with Hermes, which catches imports that only the web and Node accept. */
@@ -33,22 +38,22 @@ function exportPhones(): void {
 }
 
 const tasks: Record<string, (args: string[]) => void | Promise<void>> = {
-  build: buildWeb,
+  build,
   lint,
   types,
   jest,
   e2e,
   async start() {
-    buildWeb();
-    await import('../server/main');
+    await build();
+    await import(pathToFileURL('dist/server.cjs').href);
   },
-  test() {
+  async test() {
     exec('prettier', ['--check', '--log-level', 'warn', '.']);
-    for (const step of [lint, types, jest, e2e, exportPhones]) step();
+    for (const step of [lint, types, jest, e2e, exportPhones]) await step();
   },
-  bench(args) {
-    buildWeb();
-    exec('tsx', ['bench/main.ts', ...args]);
+  async bench(args) {
+    await build();
+    exec('tsx', ['bench/main.ts', ...args], { env: { RCLONE: rclone() } });
   },
   'try-import': (args) => exec('tsx', ['scripts/try-import.ts', ...args]),
 };

@@ -43,7 +43,7 @@ export const test = base.extend<{ guard: Guard; newProfile: () => Promise<Page> 
   newProfile: async ({ browser, baseURL, guard }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async () => {
-      const context = await browser.newContext({ ...PHONE, baseURL });
+      const context = await browser.newContext({ ...PHONE, baseURL, serviceWorkers: 'block' });
       guard.watch(context);
       contexts.push(context);
       return context.newPage();

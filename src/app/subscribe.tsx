@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/features/shell/missing-screen';
+export { SubscribeScreen as default } from '@/features/subscription/subscribe-screen';

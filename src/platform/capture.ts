@@ -7,7 +7,11 @@ import type { Size } from '@/core/media/photos';
 /** A PNG of a view that is laid out at `size` in device pixels. */
 export async function capturePng(view: object, size: Size): Promise<Uint8Array<ArrayBuffer>> {
   // iOS reads a size as points, so it is left to the view's own. Android's density can be fractional, so it is told.
-  const path = await captureRef(view as never, { format: 'png', result: 'tmpfile', ...(Platform.OS === 'ios' ? { useRenderInContext: true } : size) });
+  const path = await captureRef(view as never, {
+    format: 'png',
+    result: 'tmpfile',
+    ...(Platform.OS === 'ios' ? { useRenderInContext: true } : size),
+  });
   try {
     return await new File(path.startsWith('/') ? `file://${path}` : path).bytes();
   } finally {

@@ -7,7 +7,8 @@ export async function capturePng(view: object, size: Size): Promise<Uint8Array<A
     logging: false,
     scale: size.width / element.getBoundingClientRect().width,
     // It copies the whole page before it draws, so the other screens are left out.
-    ignoreElements: (other) => document.body.contains(other) && !other.contains(element) && !element.contains(other),
+    ignoreElements: (other) =>
+      document.body.contains(other) && !other.contains(element) && !element.contains(other),
   });
   const canvas = new OffscreenCanvas(size.width, size.height);
   canvas.getContext('2d')!.drawImage(drawn, 0, 0, size.width, size.height);

@@ -17,20 +17,28 @@ export async function canDictate(): Promise<boolean> {
   if (!speech?.supportsOnDeviceRecognition()) return false;
   if (Platform.OS !== 'android') return true;
   if (Platform.Version < ANDROID_13) return false;
-  const locales = await speech.getSupportedLocales({ androidRecognitionServicePackage: ANDROID_ON_DEVICE_SERVICE }).catch(() => null);
+  const locales = await speech
+    .getSupportedLocales({ androidRecognitionServicePackage: ANDROID_ON_DEVICE_SERVICE })
+    .catch(() => null);
   return locales?.installedLocales.includes(language()) ?? false;
 }
 
 /** The words in a recorded clip (16 kHz, mono). `names` are words that it is likely to hear. */
 export async function transcribe(uri: string, names: string[]): Promise<string> {
   const speech = recognizer();
-  if (!speech || !(await canDictate())) throw new Error('this device can’t do it without sending the recording away');
-  if (Platform.OS === 'ios' && !(await speech.requestSpeechRecognizerPermissionsAsync()).granted) throw new Error('speech recognition is turned off for this app in Settings');
+  if (!speech || !(await canDictate()))
+    throw new Error('this device can’t do it without sending the recording away');
+  if (Platform.OS === 'ios' && !(await speech.requestSpeechRecognizerPermissionsAsync()).granted)
+    throw new Error('speech recognition is turned off for this app in Settings');
   const sentences: string[] = [];
   let fault: string | null = null;
   return new Promise((resolve, reject) => {
     const listeners = [
-      speech.addListener('result', ({ isFinal, results }) => void (isFinal && results[0] && sentences.push(results[0].transcript.trim()))),
+      speech.addListener(
+        'result',
+        ({ isFinal, results }) =>
+          void (isFinal && results[0] && sentences.push(results[0].transcript.trim())),
+      ),
       speech.addListener('error', ({ message, error }) => void (fault = message || error)),
       speech.addListener('end', () => {
         for (const listener of listeners) listener.remove();

@@ -1,15 +1,25 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { type ImagePickerOptions, launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  type ImagePickerOptions,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import { fitWithin, type Jpeg, type PickedImage } from '@/core/media/photos';
 
 /** The system's library picker asks for no permission, but a device's policy can still refuse it. */
-export async function pickImages(source: 'camera' | 'library', limit: number): Promise<PickedImage[] | 'denied'> {
+export async function pickImages(
+  source: 'camera' | 'library',
+  limit: number,
+): Promise<PickedImage[] | 'denied'> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
   const options: ImagePickerOptions = { mediaTypes: ['images'], exif: true, quality: 1 };
   try {
-    const { assets } = await (source === 'camera' ? launchCameraAsync(options) : launchImageLibraryAsync({ ...options, allowsMultipleSelection: limit > 1, selectionLimit: limit }));
+    const { assets } = await (source === 'camera'
+      ? launchCameraAsync(options)
+      : launchImageLibraryAsync({ ...options, allowsMultipleSelection: limit > 1, selectionLimit: limit }));
     return (assets ?? []).map(({ uri, fileName, fileSize, exif }) => ({
       uri,
       name: fileName ?? 'This photo',

@@ -7,11 +7,23 @@ async function takenAt(file: File): Promise<string | undefined> {
   return load(await file.arrayBuffer()).DateTimeOriginal?.description;
 }
 
-export async function pickImages(source: 'camera' | 'library', limit: number): Promise<PickedImage[] | 'denied'> {
-  const files = await chooseFiles({ accept: 'image/*,.heic', ...(source === 'camera' ? { capture: 'environment' } : { multiple: limit > 1 }) });
+export async function pickImages(
+  source: 'camera' | 'library',
+  limit: number,
+): Promise<PickedImage[] | 'denied'> {
+  const files = await chooseFiles({
+    accept: 'image/*,.heic',
+    ...(source === 'camera' ? { capture: 'environment' } : { multiple: limit > 1 }),
+  });
   return files.map((file) => {
     const uri = URL.createObjectURL(file);
-    return { uri, name: file.name, size: file.size, takenAt: () => takenAt(file), release: () => URL.revokeObjectURL(uri) };
+    return {
+      uri,
+      name: file.name,
+      size: file.size,
+      takenAt: () => takenAt(file),
+      release: () => URL.revokeObjectURL(uri),
+    };
   });
 }
 
@@ -22,7 +34,10 @@ export async function encodeJpegs(uri: string, longSides: readonly number[]): Pr
   for (const longSide of longSides) {
     const { width, height } = fitWithin(image, longSide);
     const canvas = new OffscreenCanvas(width, height);
-    const context = Object.assign(canvas.getContext('2d')!, { fillStyle: 'white', imageSmoothingQuality: 'high' });
+    const context = Object.assign(canvas.getContext('2d')!, {
+      fillStyle: 'white',
+      imageSmoothingQuality: 'high',
+    });
     // JPEG has no transparency, and would turn a screenshot's clear parts black.
     context.fillRect(0, 0, width, height);
     context.drawImage(image, 0, 0, width, height);

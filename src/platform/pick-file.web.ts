@@ -5,5 +5,9 @@ import { chooseFiles } from './choose-files.web';
 export async function pickFile(): Promise<PickedFile | null> {
   const [file] = await chooseFiles({});
   if (!file) return null;
-  return { name: file.name, size: file.size, read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()) };
+  return {
+    name: file.name,
+    size: file.size,
+    read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+  };
 }

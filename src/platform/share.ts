@@ -5,7 +5,11 @@ import { Share } from 'react-native';
 export type Write = (bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
 
 /** Writes a file a part at a time, so that it may be larger than memory, and opens the share sheet with it. */
-export async function shareFile(name: string, type: string, fill: (write: Write) => Promise<void>): Promise<void> {
+export async function shareFile(
+  name: string,
+  type: string,
+  fill: (write: Write) => Promise<void>,
+): Promise<void> {
   // Another app may still be reading the last file when the sheet closes, so that goes only now.
   const folder = new Directory(Paths.cache, 'sharing');
   if (folder.exists) folder.delete();

@@ -14,7 +14,11 @@ async function offer(data: ShareData, file: File): Promise<void> {
   await navigator.share(data).catch((error: DOMException) => error.name === 'AbortError' || download(file));
 }
 
-export async function shareFile(name: string, type: string, fill: (write: Write) => Promise<void>): Promise<void> {
+export async function shareFile(
+  name: string,
+  type: string,
+  fill: (write: Write) => Promise<void>,
+): Promise<void> {
   // Written to disk as it comes, so that a large backup is never held in memory.
   const handle = await (await navigator.storage.getDirectory()).getFileHandle('sharing', { create: true });
   const stream = await handle.createWritable();

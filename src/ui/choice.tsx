@@ -17,7 +17,13 @@ interface ChoiceProps<Value> extends FieldProps<Value> {
 }
 
 /** One of a few options, with a label that only screen readers get. */
-export function ChoiceChips<Value>({ label, value, onChange, options, optional }: ChoiceProps<Value>): ReactElement {
+export function ChoiceChips<Value>({
+  label,
+  value,
+  onChange,
+  options,
+  optional,
+}: ChoiceProps<Value>): ReactElement {
   return (
     <Row wrap role="radiogroup" aria-label={label}>
       {options.map((option) => (

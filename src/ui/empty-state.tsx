@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
 export function EmptyState({
   title,
   message,
- color = 'green',
+  color = 'green',
   children,
 }: {
   title: string;

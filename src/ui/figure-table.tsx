@@ -25,7 +25,10 @@ type Sort<Item> = Pick<Figure<Item>, 'label' | 'rank' | 'leastFirst'>;
 
 const BY_NAME = 'Name';
 
-function sortedBy<Item extends { name: string }>(items: readonly Item[], figure: Sort<Item> | undefined): Item[] {
+function sortedBy<Item extends { name: string }>(
+  items: readonly Item[],
+  figure: Sort<Item> | undefined,
+): Item[] {
   const { rank = ({ name }: Item) => sortKey(name), leastFirst = !figure } = figure ?? {};
   return items
     .map((item) => ({ item, value: rank(item) }))
@@ -37,10 +40,22 @@ function sortedBy<Item extends { name: string }>(items: readonly Item[], figure:
 }
 
 /** The control that chooses a sort, and the items in that order. */
-export function useSorted<Item extends { name: string }>(items: readonly Item[], figures: readonly Sort<Item>[], initial: string = BY_NAME): [Item[], ReactElement] {
+export function useSorted<Item extends { name: string }>(
+  items: readonly Item[],
+  figures: readonly Sort<Item>[],
+  initial: string = BY_NAME,
+): [Item[], ReactElement] {
   const [label, setLabel] = useState(initial);
-  const options = [BY_NAME, ...figures.filter(({ rank }) => rank).map((figure) => figure.label)].map((value) => ({ value, label: `By ${value.toLowerCase()}` }));
-  return [sortedBy(items, figures.find((figure) => figure.label === label)), <Select key="sort" label="Sort" options={options} value={label} onChange={setLabel} />];
+  const options = [BY_NAME, ...figures.filter(({ rank }) => rank).map((figure) => figure.label)].map(
+    (value) => ({ value, label: `By ${value.toLowerCase()}` }),
+  );
+  return [
+    sortedBy(
+      items,
+      figures.find((figure) => figure.label === label),
+    ),
+    <Select key="sort" label="Sort" options={options} value={label} onChange={setLabel} />,
+  ];
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -60,20 +75,38 @@ interface FigureRowProps<Item> {
 }
 
 /** A name above its figures, which sit in one line where there is room and wrap where there isn't. */
-export function FigureRow<Item extends { name: string }>({ item, figures, leading, onPress, children }: FigureRowProps<Item>): ReactElement {
+export function FigureRow<Item extends { name: string }>({
+  item,
+  figures,
+  leading,
+  onPress,
+  children,
+}: FigureRowProps<Item>): ReactElement {
   const styles = useStyles();
   const { wide, cramped } = useRoom();
   const cells = figures.map(({ label, text, note }) => ({ label, text: text(item), note: note?.(item) }));
-  const label = [item.name, ...cells.map((cell) => `${cell.label}: ${cell.text}${cell.note ? ` (${cell.note})` : ''}`)].join(', ');
+  const label = [
+    item.name,
+    ...cells.map((cell) => `${cell.label}: ${cell.text}${cell.note ? ` (${cell.note})` : ''}`),
+  ].join(', ');
   const content = (
     <Column gap="xs">
-      <Row>{leading}<Text variant="strong">{item.name}</Text></Row>
+      <Row>
+        {leading}
+        <Text variant="strong">{item.name}</Text>
+      </Row>
       <View style={styles.cells}>
         {cells.map((cell) => (
           <View key={cell.label} style={cramped ? styles.whole : wide ? styles.even : styles.third}>
-            <Text variant="small" tone="muted">{cell.label}</Text>
+            <Text variant="small" tone="muted">
+              {cell.label}
+            </Text>
             <Text>{cell.text}</Text>
-            {cell.note ? <Text variant="caption" tone="muted">{cell.note}</Text> : null}
+            {cell.note ? (
+              <Text variant="caption" tone="muted">
+                {cell.note}
+              </Text>
+            ) : null}
           </View>
         ))}
       </View>
@@ -81,7 +114,15 @@ export function FigureRow<Item extends { name: string }>({ item, figures, leadin
   );
   return (
     <View style={styles.row}>
-      {onPress ? <Touchable label={label} onPress={onPress}>{content}</Touchable> : <View accessible role="group" aria-label={label}>{content}</View>}
+      {onPress ? (
+        <Touchable label={label} onPress={onPress}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible role="group" aria-label={label}>
+          {content}
+        </View>
+      )}
       {children}
     </View>
   );
@@ -91,12 +132,24 @@ const FIRST_SHOWN = 6;
 const PAGE = 40;
 
 /** The first few of a long run of rows within a scrolling screen, and the rest on request. */
-export function SomeRows<Item>({ items, render }: { items: readonly Item[]; render: (item: Item) => ReactElement }): ReactElement {
+export function SomeRows<Item>({
+  items,
+  render,
+}: {
+  items: readonly Item[];
+  render: (item: Item) => ReactElement;
+}): ReactElement {
   const [limit, setLimit] = useState(FIRST_SHOWN);
   return (
     <Column>
       {items.slice(0, limit).map(render)}
-      {items.length > limit && <Button kind="quiet" label={`Show ${Math.min(PAGE, items.length - limit)} more`} onPress={() => setLimit(limit + PAGE)} />}
+      {items.length > limit && (
+        <Button
+          kind="quiet"
+          label={`Show ${Math.min(PAGE, items.length - limit)} more`}
+          onPress={() => setLimit(limit + PAGE)}
+        />
+      )}
     </Column>
   );
 }

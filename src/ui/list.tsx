@@ -23,5 +23,9 @@ export function List<Item>(props: FlashListProps<Item>): ReactElement {
 
 /** Spaces what goes above a list's rows. */
 export function ListHeader({ children }: { children: ReactNode }): ReactElement {
-  return <Column gap="md" style={{ paddingVertical: space.sm }}>{children}</Column>;
+  return (
+    <Column gap="md" style={{ paddingVertical: space.sm }}>
+      {children}
+    </Column>
+  );
 }

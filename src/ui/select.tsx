@@ -81,7 +81,9 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
 export function SelectField<Value>(props: SelectProps<Value>): ReactElement {
   return (
     <Field label={props.label} error={props.error} hint={props.hint}>
-      <Row><Select {...props} /></Row>
+      <Row>
+        <Select {...props} />
+      </Row>
     </Field>
   );
 }

@@ -46,7 +46,11 @@ interface SheetProps {
 function Panel({
   title,
   onClose,
-  footer, list, children, above }: SheetProps & { above?: ReactNode }): ReactElement {
+  footer,
+  list,
+  children,
+  above,
+}: SheetProps & { above?: ReactNode }): ReactElement {
   const styles = useStyles();
   const { wide } = useRoom();
   const { bottom } = useSafeAreaInsets();
@@ -68,13 +72,24 @@ function Panel({
         />
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.panel, wide && styles.floating, list && styles.tall, { paddingBottom: bottom + space.lg }]}
+          style={[
+            styles.panel,
+            wide && styles.floating,
+            list && styles.tall,
+            { paddingBottom: bottom + space.lg },
+          ]}
         >
           <Row style={styles.header}>
             <Text variant="heading">{title}</Text>
             <IconButton label="Close" icon={X} onPress={onClose} />
           </Row>
-          {list ? children : <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>}
+          {list ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>

@@ -17,7 +17,11 @@ const FRAME = { flex: 1, overflow: 'hidden', touchAction: 'none', userSelect: 'n
 
 function gripOf({ nativeEvent }: GestureResponderEvent): { x: number; y: number; span: number } {
   const [first = nativeEvent, second] = nativeEvent.touches;
-  return { x: first.pageX, y: first.pageY, span: second ? Math.hypot(second.pageX - first.pageX, second.pageY - first.pageY) : 0 };
+  return {
+    x: first.pageX,
+    y: first.pageY,
+    span: second ? Math.hypot(second.pageX - first.pageX, second.pageY - first.pageY) : 0,
+  };
 }
 
 interface ZoomableProps {
@@ -30,8 +34,18 @@ interface ZoomableProps {
 
 /** Pinch or double-tap to zoom, drag to pan, and swipe while not zoomed. */
 export function Zoomable({ zoom, onZoom, onSwipe, children }: ZoomableProps): ReactElement {
-  const gesture = useRef({ from: UNZOOMED, x: 0, y: 0, span: 0, tappedAt: 0, moved: false, width: 0, height: 0 });
-  const begin = (event: GestureResponderEvent): void => void Object.assign(gesture.current, gripOf(event), { from: zoom });
+  const gesture = useRef({
+    from: UNZOOMED,
+    x: 0,
+    y: 0,
+    span: 0,
+    tappedAt: 0,
+    moved: false,
+    width: 0,
+    height: 0,
+  });
+  const begin = (event: GestureResponderEvent): void =>
+    void Object.assign(gesture.current, gripOf(event), { from: zoom });
 
   function move(event: GestureResponderEvent): void {
     const { from, x, y, span, width, height } = gesture.current;
@@ -39,8 +53,13 @@ export function Zoomable({ zoom, onZoom, onSwipe, children }: ZoomableProps): Re
     if (Boolean(grip.span) !== Boolean(span)) return begin(event);
     gesture.current.moved ||= span > 0 || Math.hypot(grip.x - x, grip.y - y) > 8;
     const scale = span ? Math.min(MAX_SCALE, Math.max(1, (from.scale * grip.span) / span)) : from.scale;
-    const within = (shift: number, side: number): number => Math.max((-side * (scale - 1)) / 2, Math.min((side * (scale - 1)) / 2, shift));
-    onZoom({ scale, x: scale === 1 && !span ? grip.x - x : within(from.x + grip.x - x, width), y: within(from.y + grip.y - y, height) });
+    const within = (shift: number, side: number): number =>
+      Math.max((-side * (scale - 1)) / 2, Math.min((side * (scale - 1)) / 2, shift));
+    onZoom({
+      scale,
+      x: scale === 1 && !span ? grip.x - x : within(from.x + grip.x - x, width),
+      y: within(from.y + grip.y - y, height),
+    });
   }
 
   function release({ timeStamp }: GestureResponderEvent): void {
@@ -56,14 +75,26 @@ export function Zoomable({ zoom, onZoom, onSwipe, children }: ZoomableProps): Re
     <View
       testID="zoomable"
       style={FRAME}
-      onLayout={({ nativeEvent: { layout } }) => void Object.assign(gesture.current, { width: layout.width, height: layout.height })}
+      onLayout={({ nativeEvent: { layout } }) =>
+        void Object.assign(gesture.current, { width: layout.width, height: layout.height })
+      }
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={begin}
       onResponderMove={move}
       onResponderRelease={release}
     >
-      <View style={[StyleSheet.absoluteFill, { pointerEvents: 'none', transform: [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }] }]}>{children}</View>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          {
+            pointerEvents: 'none',
+            transform: [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }],
+          },
+        ]}
+      >
+        {children}
+      </View>
     </View>
   );
 }

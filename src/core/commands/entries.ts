@@ -12,7 +12,10 @@ export const MOST_ENTRY_PHOTOS = 6;
 
 const entrySchema = v.object({
   date: dateInput,
-  text: v.pipe(optionalText(), v.transform((text) => text ?? '')),
+  text: v.pipe(
+    optionalText(),
+    v.transform((text) => text ?? ''),
+  ),
   plantIds: v.optional(v.array(v.string()), []),
   flavour: v.nullish(wholeNumber(1, 10, 'A flavour score is a whole number from 1 to 10'), null),
   problems: v.optional(v.array(v.string()), []),
@@ -23,13 +26,29 @@ type EntryInput = Partial<v.InferInput<typeof entrySchema>> & MediaChanges;
 /** Creates an entry, or with an id edits one. `draftKey` names the draft that goes in the same commit. */
 export const saveEntry = defineCommand({
   access: 'gated',
-  async run(tx, { id, seasonId, draftKey, addMedia, removeMediaIds, ...changes }: EntryInput & { id?: string; seasonId: string; draftKey?: string }) {
+  async run(
+    tx,
+    {
+      id,
+      seasonId,
+      draftKey,
+      addMedia,
+      removeMediaIds,
+      ...changes
+    }: EntryInput & { id?: string; seasonId: string; draftKey?: string },
+  ) {
     const current = id ? found(await entryById(tx.db, id), 'entry') : null;
     const entry = validate(entrySchema, { date: tx.today, text: '', ...current, ...changes });
-    const media = [...(current?.media ?? []).filter((each) => !removeMediaIds?.includes(each.id)), ...(addMedia ?? [])];
-    if (addMedia?.length && media.filter(({ kind }) => kind === 'photo').length > MOST_ENTRY_PHOTOS) refuse(`An entry holds up to ${MOST_ENTRY_PHOTOS} photos`, 'photos');
-    if (!entry.text && media.length === 0 && entry.flavour === null && entry.problems.length === 0) refuse('Write something, or add a photo, a recording or a score', 'text');
-    if (entry.flavour !== null && entry.plantIds.length === 0) refuse('Choose the plant that you tasted', 'plantIds');
+    const media = [
+      ...(current?.media ?? []).filter((each) => !removeMediaIds?.includes(each.id)),
+      ...(addMedia ?? []),
+    ];
+    if (addMedia?.length && media.filter(({ kind }) => kind === 'photo').length > MOST_ENTRY_PHOTOS)
+      refuse(`An entry holds up to ${MOST_ENTRY_PHOTOS} photos`, 'photos');
+    if (!entry.text && media.length === 0 && entry.flavour === null && entry.problems.length === 0)
+      refuse('Write something, or add a photo, a recording or a score', 'text');
+    if (entry.flavour !== null && entry.plantIds.length === 0)
+      refuse('Choose the plant that you tasted', 'plantIds');
     if (id) await tx.update('entry', { id, ...entry });
     const ownerId = id ?? (await tx.create('entry', { seasonId, ...entry }));
     await changeMedia(tx, { ownerType: 'journal', ownerId }, { addMedia, removeMediaIds });

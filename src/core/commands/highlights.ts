@@ -8,7 +8,11 @@ import { defineCommand } from '../store/command';
 import { deletedWith } from '../store/records';
 import { changeMedia } from './media';
 
-const highlightSchema = v.object({ varietyId: v.string('Choose a variety'), plantId: v.nullish(v.string(), null), note: optionalText(500) });
+const highlightSchema = v.object({
+  varietyId: v.string('Choose a variety'),
+  plantId: v.nullish(v.string(), null),
+  note: optionalText(500),
+});
 
 interface HighlightInput extends MediaChanges {
   seasonId: string;
@@ -22,12 +26,27 @@ interface HighlightInput extends MediaChanges {
 export const setHighlight = defineCommand({
   access: 'gated',
   async run(tx, { seasonId, award, addMedia, removeMediaIds, ...changes }: HighlightInput) {
-    const current = await tx.db.selectFrom('highlight').selectAll().where('seasonId', '=', seasonId).where('award', '=', award).executeTakeFirst();
-    const highlight = validate(highlightSchema, { varietyId: null, ...current, ...changes } as v.InferInput<typeof highlightSchema>);
+    const current = await tx.db
+      .selectFrom('highlight')
+      .selectAll()
+      .where('seasonId', '=', seasonId)
+      .where('award', '=', award)
+      .executeTakeFirst();
+    const highlight = validate(highlightSchema, { varietyId: null, ...current, ...changes } as v.InferInput<
+      typeof highlightSchema
+    >);
     if (current) await tx.update('highlight', { id: current.id, ...highlight });
-    const ownerId = current?.id ?? (await tx.create('highlight', { id: `${award}:${seasonId}`, seasonId, award, ...highlight }));
+    const ownerId =
+      current?.id ??
+      (await tx.create('highlight', { id: `${award}:${seasonId}`, seasonId, award, ...highlight }));
     // An award that was cleared and is given afresh shares its id with the old one, but not its photo.
-    if (!current) await tx.put((await deletedWith(tx.db, ownerId)).map((row) => ({ ...row, payload: { ...row.payload, deletedWith: undefined } })));
+    if (!current)
+      await tx.put(
+        (await deletedWith(tx.db, ownerId)).map((row) => ({
+          ...row,
+          payload: { ...row.payload, deletedWith: undefined },
+        })),
+      );
     await changeMedia(tx, { ownerType: 'highlight', ownerId }, { addMedia, removeMediaIds });
   },
 });

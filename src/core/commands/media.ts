@@ -8,23 +8,41 @@ import { defineCommand } from '../store/command';
 import type { FieldsOf } from '../store/tables';
 import type { Transaction } from '../store/transaction';
 
-export async function changeMedia(tx: Transaction, owner: MediaOwner, { addMedia = [], removeMediaIds = [] }: MediaChanges): Promise<void> {
+export async function changeMedia(
+  tx: Transaction,
+  owner: MediaOwner,
+  { addMedia = [], removeMediaIds = [] }: MediaChanges,
+): Promise<void> {
   for (const id of removeMediaIds) await tx.remove('media', id);
-  await tx.createMany('media', addMedia.map((media) => ({ ...media, ...owner })));
+  await tx.createMany(
+    'media',
+    addMedia.map((media) => ({ ...media, ...owner })),
+  );
 }
 
 /** A slot shows the photo added to it last, so the one before stays in the gallery without being edited. */
 export const addPhotos = defineCommand({
   access: 'gated',
-  run: (tx, { photos, photoRole = 'gallery', ...owner }: MediaOwner & { photos: readonly NewMedia[]; photoRole?: FieldsOf<'media'>['photoRole'] }) =>
-    tx.createMany('media', photos.map((photo) => ({ ...photo, ...owner, photoRole }))),
+  run: (
+    tx,
+    {
+      photos,
+      photoRole = 'gallery',
+      ...owner
+    }: MediaOwner & { photos: readonly NewMedia[]; photoRole?: FieldsOf<'media'>['photoRole'] },
+  ) =>
+    tx.createMany(
+      'media',
+      photos.map((photo) => ({ ...photo, ...owner, photoRole })),
+    ),
 });
 
 const captionSchema = v.object({ id: v.string(), caption: optionalText(500) });
 
 export const captionPhoto = defineCommand({
   access: 'gated',
-  run: async (tx, input: { id: string; caption: string }) => tx.update('media', validate(captionSchema, input)),
+  run: async (tx, input: { id: string; caption: string }) =>
+    tx.update('media', validate(captionSchema, input)),
 });
 
 export const deletePhoto = defineCommand({

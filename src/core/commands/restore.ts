@@ -1,9 +1,10 @@
+import { merge } from '../store/apply';
 import { defineCommand } from '../store/command';
 import { deletedWith } from '../store/records';
 import type { Row } from '../store/row';
 import type { Draft } from '../store/transaction';
 
-export function revived({ table, id, payload: { deletedWith: _gone, ...payload } }: Row): Draft {
+function revived({ table, id, payload: { deletedWith: _gone, ...payload } }: Row): Draft {
   return { table, id, deleted: false, payload };
 }
 
@@ -13,5 +14,15 @@ export const restoreRecord = defineCommand({
   async run(tx, row: Row) {
     const companions = row.deleted ? await deletedWith(tx.db, row.id) : [];
     await tx.put([row, ...companions].map(revived));
+  },
+});
+
+/** Merges a backup's rows, of which only the newer ones count, and revives the tombstones in `bringBack`. */
+export const restoreRows = defineCommand({
+  access: 'exempt',
+  overridesArchive: true,
+  async run(tx, { pages, bringBack }: { pages: AsyncIterable<Row[]>; bringBack: readonly Row[] }) {
+    for await (const rows of pages) await merge(tx.db, rows, { now: tx.now, queue: true });
+    await tx.put(bringBack.map(revived));
   },
 });

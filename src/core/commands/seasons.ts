@@ -46,11 +46,25 @@ async function checkSeason(
 
 export const startSeason = defineCommand({
   access: 'gated',
-  async run(tx, { regionNames = [], plants = [], ...input }: SeasonInput & { regionNames?: readonly string[]; plants?: readonly { varietyName: string; regionName?: string }[] }) {
+  async run(
+    tx,
+    {
+      regionNames = [],
+      plants = [],
+      ...input
+    }: SeasonInput & {
+      regionNames?: readonly string[];
+      plants?: readonly { varietyName: string; regionName?: string }[];
+    },
+  ) {
     const id = await tx.create('season', { ...(await checkSeason(tx, input)), status: 'active' });
     const regionIds = await createRegions(tx, id, regionNames);
     const nextLabel = labelCounter([]);
-    const placed = plants.map(({ varietyName, regionName = '' }) => ({ varietyName, label: nextLabel(`${varietyName} `), regionId: regionIds[regionNames.indexOf(regionName)] }));
+    const placed = plants.map(({ varietyName, regionName = '' }) => ({
+      varietyName,
+      label: nextLabel(`${varietyName} `),
+      regionId: regionIds[regionNames.indexOf(regionName)],
+    }));
     if (placed.length > 0) await createPlants(tx, id, placed);
     return id;
   },

@@ -24,9 +24,14 @@ const changesSchema = v.partial(
 /** Varieties of one name read as one, so with `merge`, taking another's name joins the two and their histories. */
 export const editVariety = defineCommand({
   access: 'gated',
-  async run(tx, { id, merge, ...input }: v.InferInput<typeof changesSchema> & { id: string; merge?: boolean }) {
+  async run(
+    tx,
+    { id, merge, ...input }: v.InferInput<typeof changesSchema> & { id: string; merge?: boolean },
+  ) {
     const current = found(await varietyById(tx.db, id), 'variety');
-    const changes = Object.fromEntries(Object.entries(validate(changesSchema, input)).filter(([name]) => name in input));
+    const changes = Object.fromEntries(
+      Object.entries(validate(changesSchema, input)).filter(([name]) => name in input),
+    );
     const namesake = input.name === undefined ? null : await varietyNamed(tx.db, input.name);
     const other = namesake?.id === current.id ? null : namesake;
     if (other && !merge) refuse(`You already have a variety called ${other.name}`, 'name');
@@ -39,7 +44,11 @@ export const deleteVariety = defineCommand({
   async run(tx, id: string) {
     const variety = found(await varietyById(tx.db, id), 'variety');
     const { plants, seedLots, awards } = await varietyReferences(tx.db, variety.id);
-    const uses = [plants && countOf(plants, 'plant'), seedLots && countOf(seedLots, 'seed lot'), awards && countOf(awards, 'award')].filter(Boolean);
+    const uses = [
+      plants && countOf(plants, 'plant'),
+      seedLots && countOf(seedLots, 'seed lot'),
+      awards && countOf(awards, 'award'),
+    ].filter(Boolean);
     if (uses.length > 0) refuse(`${variety.name} can’t be deleted while it has ${uses.join(' and ')}.`);
     await tx.remove('variety', id);
   },

@@ -1,4 +1,4 @@
-import { addDays, type IsoDate } from './dates';
+import { addDays, daysBetween, type IsoDate } from './dates';
 
 const FREE_DAYS = 365;
 
@@ -12,7 +12,7 @@ export interface Entitlement {
 }
 
 /** The first day on which the free year is over. */
-export function freeYearEnd(firstUseDate: IsoDate): IsoDate {
+function freeYearEnd(firstUseDate: IsoDate): IsoDate {
   return addDays(firstUseDate, FREE_DAYS);
 }
 
@@ -23,4 +23,8 @@ export function isSubscribed({ subscribedUntil }: Entitlement, today: IsoDate): 
 export function canAdd(entitlement: Entitlement, today: IsoDate): boolean {
   const { firstUseDate } = entitlement;
   return firstUseDate === null || today < freeYearEnd(firstUseDate) || isSubscribed(entitlement, today);
+}
+
+export function freeDaysLeft({ firstUseDate }: Entitlement, today: IsoDate): number {
+  return firstUseDate === null ? FREE_DAYS : Math.max(0, daysBetween(today, freeYearEnd(firstUseDate)));
 }

@@ -56,3 +56,8 @@ export function formatDate(date: IsoDate): string {
 export function formatDay(date: IsoDate): string {
   return calendarDay(date).toLocaleString({ month: 'short', day: 'numeric' });
 }
+
+/** "Jul 20, 2026, 6:04 PM", on this device's clock. */
+export function formatMoment(epochMs: number): string {
+  return DateTime.fromMillis(epochMs).toLocaleString(DateTime.DATETIME_MED);
+}

@@ -20,9 +20,23 @@ async function select(db: Db, where: RawBuilder<unknown>, limit: number): Promis
   const { rows } = await sql<Shown<'entry'> & { plantLabels: string }>`
     select *, (select json_group_array(label) ${LINKED}) as plantLabels
     from entry where ${where} order by date desc, createdAt desc limit ${limit}`.execute(db);
-  const media = groupBy(rows.length > 0 ? await mediaOf(db, rows.map(({ id }) => id)) : [], ({ ownerId }) => ownerId);
+  const media = groupBy(
+    rows.length > 0
+      ? await mediaOf(
+          db,
+          rows.map(({ id }) => id),
+        )
+      : [],
+    ({ ownerId }) => ownerId,
+  );
   const list = (json: string): string[] => JSON.parse(json) as string[];
-  return rows.map((row) => ({ ...row, plantIds: list(row.plantIds), plantLabels: list(row.plantLabels), problems: list(row.problems), media: media.get(row.id) ?? [] }));
+  return rows.map((row) => ({
+    ...row,
+    plantIds: list(row.plantIds),
+    plantLabels: list(row.plantLabels),
+    problems: list(row.problems),
+    media: media.get(row.id) ?? [],
+  }));
 }
 
 export async function entryById(db: Db, id: string): Promise<Entry | null> {
@@ -30,7 +44,11 @@ export async function entryById(db: Db, id: string): Promise<Entry | null> {
 }
 
 /** Latest first. A search looks at the text, and at the labels and varieties of the entry's plants. */
-export function timeline(db: Db, { seasonId, plantId, search = '' }: { seasonId: string; plantId?: string; search?: string }, limit: number): Promise<Entry[]> {
+export function timeline(
+  db: Db,
+  { seasonId, plantId, search = '' }: { seasonId: string; plantId?: string; search?: string },
+  limit: number,
+): Promise<Entry[]> {
   const wanted = foldName(search);
   const ofPlant = plantId ? sql`instr(plantIds, ${JSON.stringify(plantId)})` : sql`true`;
   const matches = wanted

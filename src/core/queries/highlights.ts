@@ -37,15 +37,25 @@ export interface Suggestion {
   varietyId: string;
   name: string;
   plantId?: string;
-  because: { gramsPerPlant: number; plants: number } | { fruitG: number } | { date: IsoDate } | { flavour: number; tastings: number };
+  because:
+    | { gramsPerPlant: number; plants: number }
+    | { fruitG: number }
+    | { date: IsoDate }
+    | { flavour: number; tastings: number };
 }
 
 export async function suggestedAwards(db: Db, seasonId: string): Promise<Partial<Record<Award, Suggestion>>> {
   const varieties = await seasonVarieties(db, seasonId);
-  const winner = ({ varietyId, name }: VarietyInSeason, because: Suggestion['because']): Suggestion => ({ varietyId, name, because });
+  const winner = ({ varietyId, name }: VarietyInSeason, because: Suggestion['because']): Suggestion => ({
+    varietyId,
+    name,
+    because,
+  });
   const prolific = mostProlific(varieties);
   const [heaviest] = await heaviestTomatoes(db, { seasonId }, 1);
-  const [earliest] = varieties.filter((variety) => variety.firstHarvestDate).sort((a, b) => a.firstHarvestDate!.localeCompare(b.firstHarvestDate!));
+  const [earliest] = varieties
+    .filter((variety) => variety.firstHarvestDate)
+    .sort((a, b) => a.firstHarvestDate!.localeCompare(b.firstHarvestDate!));
 
   const tastingsOf = new Map((await tastingsByVariety(db, seasonId)).map((row) => [row.varietyId, row]));
   const tasted = varieties
@@ -61,8 +71,15 @@ export async function suggestedAwards(db: Db, seasonId: string): Promise<Partial
   const old = new Set(grownBefore.map(({ varietyId }) => varietyId));
 
   return {
-    mostProlific: prolific ? winner(prolific, { gramsPerPlant: prolific.gramsPerPlant!, plants: prolific.plants }) : undefined,
-    heaviestFruit: heaviest && { varietyId: heaviest.varietyId, name: heaviest.varietyName, plantId: heaviest.plantId, because: { fruitG: heaviest.heaviestFruitG! } },
+    mostProlific: prolific
+      ? winner(prolific, { gramsPerPlant: prolific.gramsPerPlant!, plants: prolific.plants })
+      : undefined,
+    heaviestFruit: heaviest && {
+      varietyId: heaviest.varietyId,
+      name: heaviest.varietyName,
+      plantId: heaviest.plantId,
+      because: { fruitG: heaviest.heaviestFruitG! },
+    },
     earliest: earliest && winner(earliest, { date: earliest.firstHarvestDate! }),
     bestTasting: tasted[0],
     bestNewcomer: tasted.find(({ varietyId }) => !old.has(varietyId)),

@@ -20,11 +20,19 @@ export const UPLOAD_STATE = sql<UploadState>`case
 
 /** In the order that they were added. */
 export function mediaOf(db: Db, ownerIds: readonly string[]): Promise<Media[]> {
-  return db.selectFrom('media').selectAll().select(UPLOAD_STATE.as('uploadState')).where('ownerId', 'in', listOf(ownerIds)).orderBy('createdAt').execute();
+  return db
+    .selectFrom('media')
+    .selectAll()
+    .select(UPLOAD_STATE.as('uploadState'))
+    .where('ownerId', 'in', listOf(ownerIds))
+    .orderBy('createdAt')
+    .execute();
 }
 
 function ownersOf({ ownerType, ownerId }: MediaOwner): RawBuilder<string> {
-  return ownerType === 'variety' ? sql<string>`(select ${ownerId} union all select id from plant where varietyId = ${ownerId})` : sql<string>`(${ownerId})`;
+  return ownerType === 'variety'
+    ? sql<string>`(select ${ownerId} union all select id from plant where varietyId = ${ownerId})`
+    : sql<string>`(${ownerId})`;
 }
 
 /** Latest first. A variety's gallery gathers its plants' photos from every season. */
@@ -42,11 +50,18 @@ export function gallery(db: Db, owner: MediaOwner, limit: number = -1): Promise<
 
 /** A column for the first photo that was added to the row of `table`. */
 export function firstPhotoOf(table: string): RawBuilder<string | null> {
-  return sql<string | null>`(select media.id from media where ownerId = ${sql.ref(`${table}.id`)} and kind = 'photo' order by media.createdAt limit 1)`;
+  return sql<
+    string | null
+  >`(select media.id from media where ownerId = ${sql.ref(`${table}.id`)} and kind = 'photo' order by media.createdAt limit 1)`;
 }
 
-export async function ownerName(db: Db, { ownerType, ownerId }: MediaOwner): Promise<{ name: string; seasonId: string | null } | null> {
-  const queries: Partial<Record<MediaOwner['ownerType'], RawBuilder<{ name: string; seasonId: string | null }>>> = {
+export async function ownerName(
+  db: Db,
+  { ownerType, ownerId }: MediaOwner,
+): Promise<{ name: string; seasonId: string | null } | null> {
+  const queries: Partial<
+    Record<MediaOwner['ownerType'], RawBuilder<{ name: string; seasonId: string | null }>>
+  > = {
     plant: sql`select label as name, seasonId from plant where id = ${ownerId}`,
     season: sql`select name, id as seasonId from season where id = ${ownerId}`,
     variety: sql`select name, null as seasonId from variety where id = ${ownerId}`,

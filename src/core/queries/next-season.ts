@@ -13,11 +13,23 @@ export interface Keeper extends Omit<VarietyName, 'nameKey'> {
 }
 
 export async function keepers(db: Db, year: number): Promise<Keeper[]> {
-  const wanted = await db.selectFrom('variety').innerJoin('verdict', 'varietyId', 'variety.id').select(['variety.id', 'name', 'fruitColor']).where('choice', '=', 'yes').orderBy('sortKey').execute();
-  const lotsOf = groupBy((await seedLots(db)).filter(({ quantity }) => quantity !== 0), ({ varietyId }) => varietyId);
+  const wanted = await db
+    .selectFrom('variety')
+    .innerJoin('verdict', 'varietyId', 'variety.id')
+    .select(['variety.id', 'name', 'fruitColor'])
+    .where('choice', '=', 'yes')
+    .orderBy('sortKey')
+    .execute();
+  const lotsOf = groupBy(
+    (await seedLots(db)).filter(({ quantity }) => quantity !== 0),
+    ({ varietyId }) => varietyId,
+  );
   return wanted.map((variety) => {
     const newest = lotsOf.get(variety.id)?.pop();
-    return { ...variety, needsSeed: !newest ? 'none' : needsGerminationTest(newest, year) ? seedYear(newest) : null };
+    return {
+      ...variety,
+      needsSeed: !newest ? 'none' : needsGerminationTest(newest, year) ? seedYear(newest) : null,
+    };
   });
 }
 
@@ -35,5 +47,9 @@ export async function lastSeason(db: Db): Promise<LastSeason | null> {
   if (!season) return null;
   const regions = (await garden(db, season.id)).filter(({ id }) => id !== null);
   const places = regions.flatMap(({ name, plants }) => plants.map(({ varietyId }) => [varietyId, name]));
-  return { ...season, regionNames: regions.map(({ name }) => name), grewIn: Object.fromEntries(places.reverse()) };
+  return {
+    ...season,
+    regionNames: regions.map(({ name }) => name),
+    grewIn: Object.fromEntries(places.reverse()),
+  };
 }

@@ -22,8 +22,7 @@ export async function plantDetail(db: Db, id: string): Promise<PlantDetail | nul
     .select(['variety.name as varietyName', 'fruitColor', 'region.name as regionName'])
     .where('plant.id', '=', id)
     .executeTakeFirst();
-  const season =
-    plant && (await seasonById(db, plant.seasonId));
+  const season = plant && (await seasonById(db, plant.seasonId));
   return plant && season
     ? { ...plant, regionId: plant.regionName === null ? null : plant.regionId, season }
     : null;

@@ -33,7 +33,10 @@ export async function seasonWrap(db: Db, seasonId: string): Promise<Wrap> {
     varietyCount: varieties.length,
     top: varieties.filter(({ grams }) => grams).slice(0, TOP_VARIETIES),
     awards,
-    photoIds: [...awards.flatMap(({ photoId }) => photoId ?? []), ...photos.map(({ id }) => id)].slice(0, PHOTOS_OFFERED),
+    photoIds: [...awards.flatMap(({ photoId }) => photoId ?? []), ...photos.map(({ id }) => id)].slice(
+      0,
+      PHOTOS_OFFERED,
+    ),
   };
 }
 
@@ -53,20 +56,50 @@ export interface PostSubject {
 }
 
 async function dayPost(db: Db, seasonId: string, date: IsoDate): Promise<Post | null> {
-  const { rows } = await sql<Pick<Post, 'grams' | 'fruit' | 'heaviestFruitG'> & { colors: string; harvests: number }>`
+  const { rows } = await sql<
+    Pick<Post, 'grams' | 'fruit' | 'heaviestFruitG'> & { colors: string; harvests: number }
+  >`
     select count(*) as harvests, sum(totalWeightG) as grams, sum(fruitCount) as fruit, max(heaviestFruitG) as heaviestFruitG, json_group_array(distinct fruitColor) as colors
-    from plant cross join harvest on plantId = plant.id join variety on variety.id = varietyId where seasonId = ${seasonId} and date = ${date}`.execute(db);
+    from plant cross join harvest on plantId = plant.id join variety on variety.id = varietyId where seasonId = ${seasonId} and date = ${date}`.execute(
+    db,
+  );
   const [day] = rows;
-  return day?.harvests ? { ...day, title: 'The day’s picking', subtitle: formatDate(date), colors: JSON.parse(day.colors) as Post['colors'], photoIds: [] } : null;
+  return day?.harvests
+    ? {
+        ...day,
+        title: 'The day’s picking',
+        subtitle: formatDate(date),
+        colors: JSON.parse(day.colors) as Post['colors'],
+        photoIds: [],
+      }
+    : null;
 }
 
-export async function post(db: Db, { harvestId, plantId, seasonId, date }: PostSubject): Promise<Post | null> {
+export async function post(
+  db: Db,
+  { harvestId, plantId, seasonId, date }: PostSubject,
+): Promise<Post | null> {
   if (seasonId && date) return dayPost(db, seasonId, date);
   const harvest = harvestId ? await harvestById(db, harvestId) : null;
   const plant = await plantDetail(db, harvest?.plantId ?? plantId ?? '');
   if (!plant) return null;
   const photos = await gallery(db, { ownerType: 'plant', ownerId: plant.id }, PHOTOS_OFFERED);
-  const shared = { title: plant.varietyName, colors: [plant.fruitColor], photoIds: photos.map(({ id }) => id) };
-  if (!harvest) return { ...(await totals(db, { plantId: plant.id })), ...shared, subtitle: `${plant.pooled ? 'All plants' : 'One plant'}, ${plant.season.name}` };
-  return { ...shared, subtitle: `Picked ${formatDate(harvest.date)}`, grams: harvest.totalWeightG, fruit: harvest.fruitCount, heaviestFruitG: harvest.heaviestFruitG };
+  const shared = {
+    title: plant.varietyName,
+    colors: [plant.fruitColor],
+    photoIds: photos.map(({ id }) => id),
+  };
+  if (!harvest)
+    return {
+      ...(await totals(db, { plantId: plant.id })),
+      ...shared,
+      subtitle: `${plant.pooled ? 'All plants' : 'One plant'}, ${plant.season.name}`,
+    };
+  return {
+    ...shared,
+    subtitle: `Picked ${formatDate(harvest.date)}`,
+    grams: harvest.totalWeightG,
+    fruit: harvest.fruitCount,
+    heaviestFruitG: harvest.heaviestFruitG,
+  };
 }

@@ -5,12 +5,21 @@ import { toRow, VERSION_COLUMNS } from '../store/records';
 import type { Payload, Row } from '../store/row';
 
 export const KEPT_DAYS = 30;
-const KEPT_MS = KEPT_DAYS * 86_400_000;
+export const KEPT_MS = KEPT_DAYS * 86_400_000;
 
 /** The tables that hold what a grower typed, and what each is called. */
 export const RECORD_NAMES: Record<string, string> = {
-  season: 'Season', region: 'Region', plant: 'Plant', harvest: 'Harvest', entry: 'Journal entry', variety: 'Variety',
-  seedLot: 'Seed lot', highlight: 'Award', verdict: 'Verdict', recipe: 'Recipe', media: 'Photo or recording',
+  season: 'Season',
+  region: 'Region',
+  plant: 'Plant',
+  harvest: 'Harvest',
+  entry: 'Journal entry',
+  variety: 'Variety',
+  seedLot: 'Seed lot',
+  highlight: 'Award',
+  verdict: 'Verdict',
+  recipe: 'Recipe',
+  media: 'Photo or recording',
 };
 
 export interface Restorable {
@@ -22,7 +31,9 @@ export interface Restorable {
   current: Payload | null;
 }
 
-const OWNER = sql<string | null>`(select coalesce(owner.payload ->> 'label', owner.payload ->> 'name', owner.payload ->> 'title')
+const OWNER = sql<
+  string | null
+>`(select coalesce(owner.payload ->> 'label', owner.payload ->> 'name', owner.payload ->> 'title')
   from record owner where owner.id = coalesce(record.parentId, record.varietyId))`.as('owner');
 
 /** What was deleted in the last 30 days, and the versions that a sync replaced, latest first. */
@@ -37,14 +48,26 @@ export async function recentlyDeleted(db: Db, now: number): Promise<Restorable[]
     .execute();
   const replaced = await db
     .selectFrom('replaced')
-    .innerJoin('record', (join) => join.onRef('record.id', '=', 'replaced.id').onRef('record.tbl', '=', 'replaced.tbl'))
-    .select([...VERSION_COLUMNS.map((column) => `replaced.${column}` as const), 'replacedAt as at', 'record.payload as current', OWNER])
+    .innerJoin('record', (join) =>
+      join.onRef('record.id', '=', 'replaced.id').onRef('record.tbl', '=', 'replaced.tbl'),
+    )
+    .select([
+      ...VERSION_COLUMNS.map((column) => `replaced.${column}` as const),
+      'replacedAt as at',
+      'record.payload as current',
+      OWNER,
+    ])
     .where('replacedAt', '>', now - KEPT_MS)
     .where('replaced.tbl', 'in', typed)
     .where(sql<boolean>`replaced.deleted = 0 and record.deleted = 0 and replaced.payload != record.payload`)
     .execute();
   return [
     ...deleted.map(({ at, owner, ...record }) => ({ row: toRow(record), at, owner, current: null })),
-    ...replaced.map(({ at, owner, current, ...record }) => ({ row: toRow(record), at, owner, current: JSON.parse(current) as Payload })),
+    ...replaced.map(({ at, owner, current, ...record }) => ({
+      row: toRow(record),
+      at,
+      owner,
+      current: JSON.parse(current) as Payload,
+    })),
   ].sort((a, b) => b.at - a.at);
 }

@@ -1,6 +1,14 @@
 import type { FruitColor } from '../domain/vocabulary';
 import type { Db } from '../store/database';
-import { harvestWeeks, type Performance, performanceBy, type Totals, totals, totalsBy, type Week } from './figures';
+import {
+  harvestWeeks,
+  type Performance,
+  performanceBy,
+  type Totals,
+  totals,
+  totalsBy,
+  type Week,
+} from './figures';
 import { type Season, seasons } from './seasons';
 import { varietyNames } from './variety-names';
 
@@ -18,13 +26,21 @@ export interface SeasonFigures {
 
 /** Heaviest first, and then by name. */
 export async function seasonVarieties(db: Db, seasonId: string): Promise<VarietyInSeason[]> {
-  const figures = new Map((await performanceBy(db, ['varietyId'], { seasonId })).map((row) => [row.varietyId, row]));
+  const figures = new Map(
+    (await performanceBy(db, ['varietyId'], { seasonId })).map((row) => [row.varietyId, row]),
+  );
   const named = await varietyNames(db, seasonId);
-  return named.flatMap(({ id, name, fruitColor }) => (figures.has(id) ? { ...figures.get(id)!, name, fruitColor } : [])).sort((a, b) => (b.grams ?? -1) - (a.grams ?? -1));
+  return named
+    .flatMap(({ id, name, fruitColor }) => (figures.has(id) ? { ...figures.get(id)!, name, fruitColor } : []))
+    .sort((a, b) => (b.grams ?? -1) - (a.grams ?? -1));
 }
 
 export async function seasonFigures(db: Db, seasonId: string): Promise<SeasonFigures> {
-  return { totals: await totals(db, { seasonId }), weeks: await harvestWeeks(db, { seasonId }), varieties: await seasonVarieties(db, seasonId) };
+  return {
+    totals: await totals(db, { seasonId }),
+    weeks: await harvestWeeks(db, { seasonId }),
+    varieties: await seasonVarieties(db, seasonId),
+  };
 }
 
 /** Latest first. A season with no plants has no totals. */
@@ -36,6 +52,7 @@ export async function seasonsWithTotals(db: Db): Promise<(Season & { totals: Tot
 /** Oldest first. */
 export async function comparedSeasons(db: Db, ids: readonly string[]): Promise<(Season & SeasonFigures)[]> {
   const compared: (Season & SeasonFigures)[] = [];
-  for (const season of await seasons(db)) if (ids.includes(season.id)) compared.unshift({ ...season, ...(await seasonFigures(db, season.id)) });
+  for (const season of await seasons(db))
+    if (ids.includes(season.id)) compared.unshift({ ...season, ...(await seasonFigures(db, season.id)) });
   return compared;
 }

@@ -21,10 +21,7 @@ export async function selectedSeason(db: Db, chosenId: string | null): Promise<S
   const season = await db
     .selectFrom('season')
     .selectAll()
-    .orderBy(
-      sql`id is ${canonicalId(chosenId)}`,
-      'desc',
-    )
+    .orderBy(sql`id is ${canonicalId(chosenId)}`, 'desc')
     .orderBy('status')
     .orderBy('startDate', 'desc')
     .limit(1)
@@ -33,5 +30,7 @@ export async function selectedSeason(db: Db, chosenId: string | null): Promise<S
 }
 
 export async function seasonById(db: Db, id: string): Promise<Season | null> {
-  return (await db.selectFrom('season').selectAll().where('id', '=', canonicalId(id)).executeTakeFirst()) ?? null;
+  return (
+    (await db.selectFrom('season').selectAll().where('id', '=', canonicalId(id)).executeTakeFirst()) ?? null
+  );
 }

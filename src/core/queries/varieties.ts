@@ -14,7 +14,11 @@ export type VarietyListing = VarietyName & { seasons: number; plants: number; gr
 /** In order of name, with lifetime figures. */
 export async function varietyList(db: Db): Promise<VarietyListing[]> {
   const totalsOf = new Map((await totalsBy(db, 'varietyId')).map((row) => [row.varietyId, row]));
-  const varieties = await db.selectFrom('variety').select(['id', 'name', 'nameKey', 'fruitColor']).orderBy('sortKey').execute();
+  const varieties = await db
+    .selectFrom('variety')
+    .select(['id', 'name', 'nameKey', 'fruitColor'])
+    .orderBy('sortKey')
+    .execute();
   return varieties.map((variety) => {
     const { seasons: grown = 0, plants = 0, grams = 0 } = totalsOf.get(variety.id) ?? {};
     return { ...variety, seasons: grown, plants, grams };
@@ -22,11 +26,16 @@ export async function varietyList(db: Db): Promise<VarietyListing[]> {
 }
 
 export async function varietyById(db: Db, id: string): Promise<Variety | null> {
-  return (await db.selectFrom('variety').selectAll().where('id', '=', canonicalId(id)).executeTakeFirst()) ?? null;
+  return (
+    (await db.selectFrom('variety').selectAll().where('id', '=', canonicalId(id)).executeTakeFirst()) ?? null
+  );
 }
 
 export async function varietyNamed(db: Db, name: string): Promise<Variety | null> {
-  return (await db.selectFrom('variety').selectAll().where('nameKey', '=', foldName(name)).executeTakeFirst()) ?? null;
+  return (
+    (await db.selectFrom('variety').selectAll().where('nameKey', '=', foldName(name)).executeTakeFirst()) ??
+    null
+  );
 }
 
 export interface VarietyHistory {
@@ -38,13 +47,23 @@ export interface VarietyHistory {
 export async function varietyHistory(db: Db, varietyId: string): Promise<VarietyHistory> {
   const [lifetime] = await performanceBy(db, ['varietyId'], { varietyId });
   const yearly = await performanceBy(db, ['seasonId'], { varietyId });
-  const inOrder = (await seasons(db)).reverse().flatMap(({ id, name }) => yearly.filter(({ seasonId }) => seasonId === id).map((row) => ({ ...row, name })));
+  const inOrder = (await seasons(db))
+    .reverse()
+    .flatMap(({ id, name }) =>
+      yearly.filter(({ seasonId }) => seasonId === id).map((row) => ({ ...row, name })),
+    );
   return { lifetime, seasons: inOrder };
 }
 
-export async function varietyReferences(db: Db, id: string): Promise<{ plants: number; seedLots: number; awards: number }> {
-  const count = (table: string): ReturnType<typeof sql> => sql`(select count(*) from ${sql.id(table)} where varietyId = ${id})`;
+export async function varietyReferences(
+  db: Db,
+  id: string,
+): Promise<{ plants: number; seedLots: number; awards: number }> {
+  const count = (table: string): ReturnType<typeof sql> =>
+    sql`(select count(*) from ${sql.id(table)} where varietyId = ${id})`;
   const { rows } = await sql<{ plants: number; seedLots: number; awards: number }>`
-    select ${count('plant')} as plants, ${count('seedLot')} as seedLots, ${count('highlight')} as awards`.execute(db);
+    select ${count('plant')} as plants, ${count('seedLot')} as seedLots, ${count('highlight')} as awards`.execute(
+    db,
+  );
   return rows[0]!;
 }

@@ -91,5 +91,7 @@ export async function* allRows(db: Db, table?: string): AsyncGenerator<StoredRow
 
 /** The tombstones of what was deleted along with a record. */
 export async function deletedWith(db: Db, id: string): Promise<Row[]> {
-  return (await db.selectFrom('record').select(VERSION_COLUMNS).where('deletedWith', '=', id).execute()).map(toRow);
+  return (await db.selectFrom('record').select(VERSION_COLUMNS).where('deletedWith', '=', id).execute()).map(
+    toRow,
+  );
 }

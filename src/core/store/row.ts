@@ -45,5 +45,7 @@ export const rowSchema: v.GenericSchema<unknown, Row> = v.object({
   id: v.string(),
   updatedAt: v.pipe(v.number(), v.integer(), v.minValue(-LATEST_STAMP), v.maxValue(LATEST_STAMP)),
   deleted: v.boolean(),
-  payload: v.custom<Payload>((payload) => typeof payload === 'object' && payload !== null && !Array.isArray(payload)),
+  payload: v.custom<Payload>(
+    (payload) => typeof payload === 'object' && payload !== null && !Array.isArray(payload),
+  ),
 });

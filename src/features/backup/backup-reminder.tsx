@@ -1,5 +1,45 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { addDays, dateAt } from '@/core/domain/dates';
+import { backupTimes, noteBackupTime } from '@/core/queries/backup-times';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+
+import { reportFailure } from '../shell/report-failure';
+import { useJournal } from '../shell/services';
+import { useEntitlement } from '../shell/standing';
+import { useLive } from '../shell/use-live';
+import { useSync } from '../sync/sync-state';
+
+const QUIET_DAYS = 30;
+
+function Reminder({ since }: { since: string }): ReactElement | null {
+  const journal = useJournal();
+  const times = useLive(backupTimes);
+  if (!times || dateAt(Math.max(times.madeAt ?? 0, times.snoozedAt ?? 0, times.syncedAt ?? 0)) > since)
+    return null;
+  const snooze = (): void =>
+    void journal
+      .transact((db) => noteBackupTime(db, { snoozedAt: journal.now() }))
+      .catch(reportFailure('That could not be saved'));
+  return (
+    <Notice message="Your journal has been neither synced nor backed up for 30 days.">
+      <Row wrap>
+        <Button label="Make a backup" onPress={() => router.push('/backup')} />
+        <Button kind="quiet" label="Not now" onPress={snooze} />
+      </Row>
+    </Notice>
+  );
+}
+
+/** Appears after 30 days with no working sync and no backup. */
 export function BackupReminder(): ReactElement | null {
-  return null;
+  const unsynced = useSync(
+    ({ folder, result }) => folder === null || (result !== null && result.state !== 'synced'),
+  );
+  const { firstUseDate } = useEntitlement();
+  const since = addDays(useJournal().today(), -QUIET_DAYS);
+  return unsynced && firstUseDate && firstUseDate <= since ? <Reminder since={since} /> : null;
 }

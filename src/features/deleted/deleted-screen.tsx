@@ -26,11 +26,29 @@ export function DeletedScreen(): ReactElement {
         <List
           data={items}
           keyExtractor={({ row, at }) => `${row.table} ${row.id} ${row.updatedAt} ${at}`}
-          ListEmptyComponent={<EmptyState title="Nothing deleted" message={`What you delete waits here for ${KEPT_DAYS} days, and so does anything that a sync replaces.`} />}
+          ListEmptyComponent={
+            <EmptyState
+              title="Nothing deleted"
+              message={`What you delete waits here for ${KEPT_DAYS} days, and so does anything that a sync replaces.`}
+            />
+          }
           renderItem={({ item }) => {
             const { title, detail } = describe(item, weigh);
             const when = `${item.current ? 'Replaced by a sync' : 'Deleted'} ${formatDay(dateAt(item.at))}`;
-            return <ListRow title={title} detail={[when, detail].filter(Boolean).join(' · ')} trailing={<Button kind="quiet" label={`Restore ${title}`} text="Restore" onPress={() => void run(restoreRecord, item.row, 'Restored')} />} />;
+            return (
+              <ListRow
+                title={title}
+                detail={[when, detail].filter(Boolean).join(' · ')}
+                trailing={
+                  <Button
+                    kind="quiet"
+                    label={`Restore ${title}`}
+                    text="Restore"
+                    onPress={() => void run(restoreRecord, item.row, 'Restored')}
+                  />
+                }
+              />
+            );
           }}
         />
       )}

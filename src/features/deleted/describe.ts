@@ -17,12 +17,19 @@ function differences(was: Payload, now: Payload, weigh: Weigh): string[] {
     .filter((field) => JSON.stringify(was[field]) !== JSON.stringify(now[field]))
     .map((field) => {
       const name = field.replace(/(Ids?|G)$/, '').replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
-      return /Ids?$/.test(field) ? `${name} changed` : `${name} was ${valueText(field, was[field], weigh)}, now ${valueText(field, now[field], weigh)}`;
+      return /Ids?$/.test(field)
+        ? `${name} changed`
+        : `${name} was ${valueText(field, was[field], weigh)}, now ${valueText(field, now[field], weigh)}`;
     });
 }
 
-export function describe({ row: { table, payload }, owner, current }: Restorable, weigh: Weigh): { title: string; detail: string } {
-  const named = ['label', 'name', 'title', 'caption', 'text', 'totalWeightG', 'date'].find((field) => payload[field]);
+export function describe(
+  { row: { table, payload }, owner, current }: Restorable,
+  weigh: Weigh,
+): { title: string; detail: string } {
+  const named = ['label', 'name', 'title', 'caption', 'text', 'totalWeightG', 'date'].find(
+    (field) => payload[field],
+  );
   const kind = table === 'media' ? (payload.kind === 'audio' ? 'Recording' : 'Photo') : RECORD_NAMES[table];
   return {
     title: named ? `${kind}: ${valueText(named, payload[named], weigh)}` : String(kind),

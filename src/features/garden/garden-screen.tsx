@@ -21,6 +21,7 @@ import { SearchField } from '@/ui/search-field';
 import { space } from '@/ui/tokens';
 
 import { BackupReminder } from '../backup/backup-reminder';
+import { SampleNotice } from '../onboarding/sample-notice';
 import { ArchivedNotice } from '../shell/archived-notice';
 import { SeasonSwitcher } from '../shell/season-switcher';
 import { withSeason } from '../shell/with-season';
@@ -130,6 +131,7 @@ export const GardenScreen = withSeason(function Garden({ season }: { season: Sea
           ListHeaderComponent={
             <Column gap="sm">
               <ArchivedNotice season={season} />
+              <SampleNotice />
               <FreeYearNotice />
               <BackupReminder />
             </Column>

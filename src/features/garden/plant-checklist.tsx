@@ -22,7 +22,12 @@ interface PlantChecklistProps {
 }
 
 /** Chooses any number of plants: by search, one by one, or a region in one tap. It fills its parent. */
-export function PlantChecklist({ regions, showArchived, selected, onChange }: PlantChecklistProps): ReactElement {
+export function PlantChecklist({
+  regions,
+  showArchived,
+  selected,
+  onChange,
+}: PlantChecklistProps): ReactElement {
   const [search, setSearch] = useState('');
   const chosen = new Set(selected);
 
@@ -36,14 +41,27 @@ export function PlantChecklist({ regions, showArchived, selected, onChange }: Pl
     if (item.type === 'plant') {
       const { plant } = item;
       const hint = [plant.varietyName, statusWords(plant)].filter(Boolean).join(' · ');
-      return <CheckRow label={plant.label} hint={hint} leading={<TomatoMark color={plant.fruitColor} size={28} />} value={chosen.has(plant.id)} onChange={(on) => select([plant], on)} />;
+      return (
+        <CheckRow
+          label={plant.label}
+          hint={hint}
+          leading={<TomatoMark color={plant.fruitColor} size={28} />}
+          value={chosen.has(plant.id)}
+          onChange={(on) => select([plant], on)}
+        />
+      );
     }
     const all = item.plants.every((plant) => chosen.has(plant.id));
     const text = all ? 'Select none' : 'Select all';
     return (
       <Row wrap style={{ justifyContent: 'space-between' }}>
         <RegionHeading name={item.name} plants={item.plants} />
-        <Button kind="quiet" label={`${text} in ${item.name}`} text={text} onPress={() => select(item.plants, !all)} />
+        <Button
+          kind="quiet"
+          label={`${text} in ${item.name}`}
+          text={text}
+          onPress={() => select(item.plants, !all)}
+        />
       </Row>
     );
   }
@@ -58,7 +76,12 @@ export function PlantChecklist({ regions, showArchived, selected, onChange }: Pl
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        ListEmptyComponent={<EmptyState title="No plants to select" message="Search looks at labels and variety names, archived plants too." />}
+        ListEmptyComponent={
+          <EmptyState
+            title="No plants to select"
+            message="Search looks at labels and variety names, archived plants too."
+          />
+        }
       />
     </>
   );

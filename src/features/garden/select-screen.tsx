@@ -65,7 +65,14 @@ export const SelectScreen = withSeason(function SelectPlants({ season }: { seaso
         </Row>
       }
     >
-      {regions && <PlantChecklist regions={regions} showArchived={showArchived === 'true'} selected={selected} onChange={setSelected} />}
+      {regions && (
+        <PlantChecklist
+          regions={regions}
+          showArchived={showArchived === 'true'}
+          selected={selected}
+          onChange={setSelected}
+        />
+      )}
       {moving && (
         <OptionsSheet
           label={`Move ${these} to`}

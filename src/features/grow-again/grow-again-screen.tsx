@@ -28,27 +28,49 @@ import { VerdictControls } from './verdict-card';
 
 const TYPES = [{ value: null, label: 'All types' }, ...wordOptions(FRUIT_TYPES)];
 
-const problemCount = ({ problems }: Contender): number => Object.values(problems).reduce((sum, count) => sum + count, 0);
+const problemCount = ({ problems }: Contender): number =>
+  Object.values(problems).reduce((sum, count) => sum + count, 0);
 
 /** Each figure with what stands behind it. None is weighed against another: there is no score. */
 function useFigures(): Figure<Contender>[] {
   const { perPlant, maturity, averageFruit } = usePerformanceFigures();
   return [
-    { ...perPlant, label: 'Yield per plant', note: ({ plants }) => (plants ? countOf(plants, 'plant') : 'Plants unknown') },
-    { label: 'Flavour', text: ({ flavour }) => (flavour === null ? UNKNOWN : `${formatNumber(flavour, 1)} of 10`), note: ({ tastings }) => countOf(tastings, 'tasting'), rank: ({ flavour }) => flavour },
-    { ...maturity, note: ({ maturityPlants }) => (maturityPlants ? countOf(maturityPlants, 'record') : null) },
-    { ...averageFruit, note: ({ harvests, uncounted, unweighed, averageFruitG }) => (averageFruitG === null ? null : countOf(harvests - uncounted - unweighed, 'harvest')) },
+    {
+      ...perPlant,
+      label: 'Yield per plant',
+      note: ({ plants }) => (plants ? countOf(plants, 'plant') : 'Plants unknown'),
+    },
+    {
+      label: 'Flavour',
+      text: ({ flavour }) => (flavour === null ? UNKNOWN : `${formatNumber(flavour, 1)} of 10`),
+      note: ({ tastings }) => countOf(tastings, 'tasting'),
+      rank: ({ flavour }) => flavour,
+    },
+    {
+      ...maturity,
+      note: ({ maturityPlants }) => (maturityPlants ? countOf(maturityPlants, 'record') : null),
+    },
+    {
+      ...averageFruit,
+      note: ({ harvests, uncounted, unweighed, averageFruitG }) =>
+        averageFruitG === null ? null : countOf(harvests - uncounted - unweighed, 'harvest'),
+    },
     {
       label: 'Picking window',
       text: ({ pickingDays: days }) => (days === null ? UNKNOWN : countOf(Math.round(days), 'day')),
-      note: ({ seasons: grown, firstHarvestDate: first, lastHarvestDate: last }) => (grown > 1 ? `Mean of ${grown} seasons` : first && last && `${formatDay(first)} to ${formatDay(last)}`),
+      note: ({ seasons: grown, firstHarvestDate: first, lastHarvestDate: last }) =>
+        grown > 1 ? `Mean of ${grown} seasons` : first && last && `${formatDay(first)} to ${formatDay(last)}`,
       rank: ({ pickingDays }) => pickingDays,
     },
     {
       label: 'Trouble',
       text: ({ deaths, plants }) => (deaths ? `${deaths} of ${plants} died` : plants ? 'None died' : UNKNOWN),
-      note: ({ problems }) => Object.entries(problems).map(([problem, count]) => `${problemName(problem)} ×${count}`).join(', '),
-      rank: (contender) => (contender.plants ? (contender.deaths + problemCount(contender)) / contender.plants : null),
+      note: ({ problems }) =>
+        Object.entries(problems)
+          .map(([problem, count]) => `${problemName(problem)} ×${count}`)
+          .join(', '),
+      rank: (contender) =>
+        contender.plants ? (contender.deaths + problemCount(contender)) / contender.plants : null,
       leastFirst: true,
     },
   ];
@@ -61,10 +83,26 @@ export function GrowAgainScreen(): ReactElement {
   const seasonOptions = (useLive(seasons) ?? []).map(({ id, name }) => ({ value: id, label: name }));
   const wanted = useLive(keepers, yearOf(useJournal().today())) ?? [];
   const figures = useFigures();
-  const [sorted, sortControl] = useSorted(all?.filter(({ fruitType }) => !type || fruitType === type) ?? [], figures, 'Yield per plant');
+  const [sorted, sortControl] = useSorted(
+    all?.filter(({ fruitType }) => !type || fruitType === type) ?? [],
+    figures,
+    'Yield per plant',
+  );
   const edit = useEdit();
   return (
-    <Screen wide title="Grow again" scroll={false} footer={<Button kind="primary" label="Plan next season" icon={Sprout} onPress={() => edit(() => router.push('/new-season'))} />}>
+    <Screen
+      wide
+      title="Grow again"
+      scroll={false}
+      footer={
+        <Button
+          kind="primary"
+          label="Plan next season"
+          icon={Sprout}
+          onPress={() => edit(() => router.push('/new-season'))}
+        />
+      }
+    >
       {all && (
         <List
           data={sorted}
@@ -72,18 +110,49 @@ export function GrowAgainScreen(): ReactElement {
           ListHeaderComponent={
             <ListHeader>
               <Row wrap>
-                <Select label="Years" options={[{ value: undefined, label: 'All years' }, ...seasonOptions]} value={seasonId} onChange={setSeasonId} />
+                <Select
+                  label="Years"
+                  options={[{ value: undefined, label: 'All years' }, ...seasonOptions]}
+                  value={seasonId}
+                  onChange={setSeasonId}
+                />
                 <Select label="Type" options={TYPES} value={type} onChange={setType} />
                 {sortControl}
               </Row>
               {sorted.length > 0 && <FlavourPlot contenders={sorted} />}
             </ListHeader>
           }
-          ListEmptyComponent={type ? <EmptyState title={`No ${type} tomatoes`} message="Give each variety its type on its own page, with the pencil." /> : <EmptyState title="Nothing to weigh up yet" message="Add plants and log their harvests, and each variety’s figures appear here." />}
-          ListFooterComponent={<ListHeader><ShoppingList keepers={wanted} /></ListHeader>}
+          ListEmptyComponent={
+            type ? (
+              <EmptyState
+                title={`No ${type} tomatoes`}
+                message="Give each variety its type on its own page, with the pencil."
+              />
+            ) : (
+              <EmptyState
+                title="Nothing to weigh up yet"
+                message="Add plants and log their harvests, and each variety’s figures appear here."
+              />
+            )
+          }
+          ListFooterComponent={
+            <ListHeader>
+              <ShoppingList keepers={wanted} />
+            </ListHeader>
+          }
           renderItem={({ item }) => (
-            <FigureRow item={item} figures={figures} leading={<TomatoMark color={item.fruitColor} size={28} />} onPress={() => router.push(`/variety/${item.varietyId}`)}>
-              <VerdictControls key={item.varietyId} varietyId={item.varietyId} name={item.name} verdict={item.verdict} />
+            <FigureRow
+              item={item}
+              figures={figures}
+              leading={<TomatoMark color={item.fruitColor} size={28} />}
+              onPress={() => router.push(`/variety/${item.varietyId}`)}
+            >
+              <VerdictControls
+                key={item.varietyId}
+                varietyId={item.varietyId}
+                name={item.name}
+                verdict={item.verdict}
+              />
             </FigureRow>
           )}
         />

@@ -13,12 +13,20 @@ const TITLE = 'Seed shopping list';
 
 /** The "yes" varieties that the seed box has no seed of, or only old seed. */
 export function ShoppingList({ keepers }: { keepers: readonly Keeper[] }): ReactElement | null {
-  const lines = keepers.flatMap(({ name, needsSeed }) => (needsSeed === null ? [] : `${name}: ${needsSeed === 'none' ? 'no seed' : `seed from ${needsSeed}`}`));
+  const lines = keepers.flatMap(({ name, needsSeed }) =>
+    needsSeed === null ? [] : `${name}: ${needsSeed === 'none' ? 'no seed' : `seed from ${needsSeed}`}`,
+  );
   if (lines.length === 0) return null;
-  const share = (): void => void shareText(TITLE, [TITLE, ...lines].join('\n')).catch(reportFailure('The list could not be shared'));
+  const share = (): void =>
+    void shareText(TITLE, [TITLE, ...lines].join('\n')).catch(reportFailure('The list could not be shared'));
   return (
     <Card>
-      <Section title={TITLE} action={<Button kind="quiet" label="Share the shopping list" text="Share" icon={Share} onPress={share} />}>
+      <Section
+        title={TITLE}
+        action={
+          <Button kind="quiet" label="Share the shopping list" text="Share" icon={Share} onPress={share} />
+        }
+      >
         <Text selectable>{lines.join('\n')}</Text>
       </Section>
     </Card>

@@ -33,26 +33,72 @@ async function givenAward(db: Db, seasonId: string, award: Award): Promise<Given
   return { highlight, photos: highlight ? await mediaOf(db, [highlight.id]) : [] };
 }
 
-function AwardForm({ season, award, highlight, photos }: Given & { season: Season; award: Award }): ReactElement {
+function AwardForm({
+  season,
+  award,
+  highlight,
+  photos,
+}: Given & { season: Season; award: Award }): ReactElement {
   const journal = useJournal();
   const form = useForm({
-    initial: { varietyId: highlight?.varietyId ?? null, plantId: highlight?.plantId ?? null, note: highlight?.note ?? '', photos },
-    save: (values, changed) => journal.run(setHighlight, { seasonId: season.id, award, ...changed, ...mediaChanges(photos, values.photos) }),
+    initial: {
+      varietyId: highlight?.varietyId ?? null,
+      plantId: highlight?.plantId ?? null,
+      note: highlight?.note ?? '',
+      photos,
+    },
+    save: (values, changed) =>
+      journal.run(setHighlight, {
+        seasonId: season.id,
+        award,
+        ...changed,
+        ...mediaChanges(photos, values.photos),
+      }),
     onSaved: goBack,
   });
   const varieties = useLive(varietyNames, season.id) ?? [];
-  const plants = useLive(garden, season.id)?.flatMap((region) => region.plants.filter(({ varietyId }) => varietyId === form.values.varietyId)) ?? [];
+  const plants =
+    useLive(garden, season.id)?.flatMap((region) =>
+      region.plants.filter(({ varietyId }) => varietyId === form.values.varietyId),
+    ) ?? [];
   return (
-    <FormScreen title={AWARD_NAMES[award]} subtitle={season.name} form={form} saveLabel="Save award" actions={highlight && <DeleteButton what="award" command={clearHighlight} id={highlight.id} form={form} />}>
-      <SelectField<string | null> label="Variety" hint={varieties.length === 0 ? 'Add a plant to this season first.' : undefined} options={varieties.map(({ id, name }) => ({ value: id, label: name }))} {...form.field('varietyId')} onChange={(varietyId) => form.set({ varietyId, plantId: null })} />
-      {plants.length > 0 && <SelectField label="Plant" options={[{ value: null, label: 'The variety as a whole' }, ...plants.map(({ id, label }) => ({ value: id, label }))]} {...form.field('plantId')} />}
+    <FormScreen
+      title={AWARD_NAMES[award]}
+      subtitle={season.name}
+      form={form}
+      saveLabel="Save award"
+      actions={
+        highlight && <DeleteButton what="award" command={clearHighlight} id={highlight.id} form={form} />
+      }
+    >
+      <SelectField<string | null>
+        label="Variety"
+        hint={varieties.length === 0 ? 'Add a plant to this season first.' : undefined}
+        options={varieties.map(({ id, name }) => ({ value: id, label: name }))}
+        {...form.field('varietyId')}
+        onChange={(varietyId) => form.set({ varietyId, plantId: null })}
+      />
+      {plants.length > 0 && (
+        <SelectField
+          label="Plant"
+          options={[
+            { value: null, label: 'The variety as a whole' },
+            ...plants.map(({ id, label }) => ({ value: id, label })),
+          ]}
+          {...form.field('plantId')}
+        />
+      )}
       <PhotoAttachments form={form} most={1} />
       <TextField multiline label="Note" {...form.field('note')} />
     </FormScreen>
   );
 }
 
-export const AwardEditor = withSeasonParam(function EditAward({ season }: { season: Season }): ReactElement | null {
+export const AwardEditor = withSeasonParam(function EditAward({
+  season,
+}: {
+  season: Season;
+}): ReactElement | null {
   const { award } = useLocalSearchParams<{ award: Award }>();
   const given = useLive(givenAward, season.id, award);
   if (!(award in AWARD_NAMES)) return <MissingScreen name="award" />;

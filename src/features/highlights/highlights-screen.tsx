@@ -25,7 +25,8 @@ import { useRun } from '../shell/use-run';
 import { withSeasonParam } from '../shell/with-season-param';
 
 function reason({ because }: Suggestion, weigh: (grams: number) => string): string {
-  if ('gramsPerPlant' in because) return `${weigh(Math.round(because.gramsPerPlant))} a plant, from ${countOf(because.plants, 'plant')}`;
+  if ('gramsPerPlant' in because)
+    return `${weigh(Math.round(because.gramsPerPlant))} a plant, from ${countOf(because.plants, 'plant')}`;
   if ('fruitG' in because) return `one fruit of ${weigh(because.fruitG)}`;
   if ('date' in because) return `first picked ${formatDay(because.date)}`;
   return `${formatNumber(because.flavour, 1)} of 10, from ${countOf(because.tastings, 'tasting')}`;
@@ -44,14 +45,40 @@ export function AwardList({ season }: { season: Season }): ReactElement | null {
         const title = AWARD_NAMES[award];
         const winner = given.find((highlight) => highlight.award === award);
         const suggestion = winner ? undefined : suggested[award];
-        const accept = ({ varietyId, plantId }: Suggestion): void => edit(() => void run(setHighlight, { seasonId: season.id, award, varietyId, plantId: plantId ?? null }));
+        const accept = ({ varietyId, plantId }: Suggestion): void =>
+          edit(
+            () => void run(setHighlight, { seasonId: season.id, award, varietyId, plantId: plantId ?? null }),
+          );
         return (
           <ListRow
             key={award}
             title={title}
-            detail={winner ? [winner.varietyName, winner.plantLabel, winner.note].filter(Boolean).join(' · ') : suggestion ? `Suggested: ${suggestion.name}, ${reason(suggestion, weigh)}` : 'Not given yet'}
-            leading={winner ? <PlantPicture photoId={winner.photoId} fruitColor={winner.fruitColor} /> : <View style={{ width: 44, alignItems: 'center' }}><Icon shape={Trophy} tone="muted" /></View>}
-            trailing={suggestion && <Button kind="quiet" label={`Accept ${suggestion.name} as ${title}`} text="Accept" onPress={() => accept(suggestion)} />}
+            detail={
+              winner
+                ? [winner.varietyName, winner.plantLabel, winner.note].filter(Boolean).join(' · ')
+                : suggestion
+                  ? `Suggested: ${suggestion.name}, ${reason(suggestion, weigh)}`
+                  : 'Not given yet'
+            }
+            leading={
+              winner ? (
+                <PlantPicture photoId={winner.photoId} fruitColor={winner.fruitColor} />
+              ) : (
+                <View style={{ width: 44, alignItems: 'center' }}>
+                  <Icon shape={Trophy} tone="muted" />
+                </View>
+              )
+            }
+            trailing={
+              suggestion && (
+                <Button
+                  kind="quiet"
+                  label={`Accept ${suggestion.name} as ${title}`}
+                  text="Accept"
+                  onPress={() => accept(suggestion)}
+                />
+              )
+            }
             onPress={() => edit(() => router.push(`/award?seasonId=${season.id}&award=${award}`))}
           />
         );
@@ -60,7 +87,11 @@ export function AwardList({ season }: { season: Season }): ReactElement | null {
   );
 }
 
-export const HighlightsScreen = withSeasonParam(function Highlights({ season }: { season: Season }): ReactElement {
+export const HighlightsScreen = withSeasonParam(function Highlights({
+  season,
+}: {
+  season: Season;
+}): ReactElement {
   return (
     <Screen title="Highlights" subtitle={season.name}>
       <ArchivedNotice season={season} />

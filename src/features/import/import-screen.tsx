@@ -28,8 +28,15 @@ import { PreviewScreen } from './preview-screen';
 type Done = Extract<Outcome<Imported>, { ok: true }>;
 
 function summary({ harvests, plants, seedLots, replaced }: Imported): string {
-  const parts = [harvests && countOf(harvests, 'harvest'), plants && countOf(plants, 'plant'), seedLots && countOf(seedLots, 'seed lot')].filter(Boolean);
-  const added = parts.length > 0 ? `Added ${parts.join(', ')}.` : 'No harvest, plant or seed lot was new to your journal.';
+  const parts = [
+    harvests && countOf(harvests, 'harvest'),
+    plants && countOf(plants, 'plant'),
+    seedLots && countOf(seedLots, 'seed lot'),
+  ].filter(Boolean);
+  const added =
+    parts.length > 0
+      ? `Added ${parts.join(', ')}.`
+      : 'No harvest, plant or seed lot was new to your journal.';
   return replaced > 0 ? `${added} Corrected ${countOf(replaced, 'harvest')}.` : added;
 }
 
@@ -55,7 +62,8 @@ export function ImportScreen(): ReactElement {
     if (!book.isExport) return setOpened({ fileName: file.name, book, sheetIndex: 0 });
     const sheets = readExport(book);
     const message = `This is an export from this app, with ${countOf(sheets['plants.csv'].length, 'plant')} and ${countOf(sheets['harvests.csv'].length, 'harvest')}. Only what your journal lacks is added.`;
-    if (await confirm({ title: file.name, message, confirmLabel: 'Import' })) finish(await journal.run(importExport, sheets));
+    if (await confirm({ title: file.name, message, confirmLabel: 'Import' }))
+      finish(await journal.run(importExport, sheets));
   }
 
   async function undoImport({ before }: Done): Promise<void> {
@@ -64,23 +72,41 @@ export function ImportScreen(): ReactElement {
     toast('The import is undone');
   }
 
-  if (opened) return <PreviewScreen key={opened.sheetIndex} {...opened} onSheet={(sheetIndex) => setOpened({ ...opened, sheetIndex })} onOutcome={finish} />;
+  if (opened)
+    return (
+      <PreviewScreen
+        key={opened.sheetIndex}
+        {...opened}
+        onSheet={(sheetIndex) => setOpened({ ...opened, sheetIndex })}
+        onOutcome={finish}
+      />
+    );
   return (
     <Screen
       title="Import"
       footer={
         <JobBar job={job} label="Working">
-          <Button kind={done ? 'secondary' : 'primary'} label={done ? 'Import another file' : 'Choose a file'} icon={FileSpreadsheet} onPress={() => edit(() => job.start(open))} />
+          <Button
+            kind={done ? 'secondary' : 'primary'}
+            label={done ? 'Import another file' : 'Choose a file'}
+            icon={FileSpreadsheet}
+            onPress={() => edit(() => job.start(open))}
+          />
           {done && <Button kind="primary" label="See my garden" onPress={() => router.dismissTo('/')} />}
         </JobBar>
       }
     >
       {done ? (
         <EmptyState color="red" title="Imported" message={summary(done.value)}>
-          {done.before.length > 0 && <Button label="Undo this import" onPress={() => job.start(() => undoImport(done))} />}
+          {done.before.length > 0 && (
+            <Button label="Undo this import" onPress={() => job.start(() => undoImport(done))} />
+          )}
         </EmptyState>
       ) : (
-        <EmptyState title="Bring in your earlier years" message="Choose a CSV, TSV or .xlsx file of harvests, plantings or seeds, or an export from this app. You see what was understood before anything is saved." />
+        <EmptyState
+          title="Bring in your earlier years"
+          message="Choose a CSV, TSV or .xlsx file of harvests, plantings or seeds, or an export from this app. You see what was understood before anything is saved."
+        />
       )}
     </Screen>
   );

@@ -27,31 +27,73 @@ interface PreviewScreenProps {
   onOutcome: (outcome: Outcome<Imported>) => void;
 }
 
-export function PreviewScreen({ fileName, book, sheetIndex, onSheet, onOutcome }: PreviewScreenProps): ReactElement {
+export function PreviewScreen({
+  fileName,
+  book,
+  sheetIndex,
+  onSheet,
+  onOutcome,
+}: PreviewScreenProps): ReactElement {
   const journal = useJournal();
   const job = useJob();
   const [answers, setAnswers] = useState<Answers>({});
   const [choices, setChoices] = useState<ImportChoices>({});
   const read = useReading(book.sheets[sheetIndex]!, answers, choices.seasonId);
-  const rows = read ? Object.values(read.reading.records).reduce((sum: number, list: unknown[]) => sum + list.length, 0) : 0;
+  const rows = read
+    ? Object.values(read.reading.records).reduce((sum: number, list: unknown[]) => sum + list.length, 0)
+    : 0;
   const asking = Boolean(read?.reading.questions.length);
-  const ready = read?.current && rows > 0 && (read.preview.rivals.length === 0 || choices.seasonId !== undefined);
-  const start = (): void => job.start(async (onProgress) => read && onOutcome(await journal.run(importRecords, { records: read.reading.records, ...choices, onProgress })));
+  const ready =
+    read?.current && rows > 0 && (read.preview.rivals.length === 0 || choices.seasonId !== undefined);
+  const start = (): void =>
+    job.start(
+      async (onProgress) =>
+        read &&
+        onOutcome(
+          await journal.run(importRecords, { records: read.reading.records, ...choices, onProgress }),
+        ),
+    );
   return (
     <Screen
       title="Check the import"
       subtitle={fileName}
       footer={
         <JobBar job={job} label="Importing">
-          <Button kind="primary" label={asking ? 'Answer the questions above' : `Import ${countOf(rows, 'record')}`} disabled={!ready} onPress={start} />
+          <Button
+            kind="primary"
+            label={asking ? 'Answer the questions above' : `Import ${countOf(rows, 'record')}`}
+            disabled={!ready}
+            onPress={start}
+          />
         </JobBar>
       }
     >
-      {book.sheets.length > 1 && <ChoiceField label="Sheet" options={book.sheets.map(({ name }, value) => ({ value, label: name }))} value={sheetIndex} onChange={onSheet} />}
+      {book.sheets.length > 1 && (
+        <ChoiceField
+          label="Sheet"
+          options={book.sheets.map(({ name }, value) => ({ value, label: name }))}
+          value={sheetIndex}
+          onChange={onSheet}
+        />
+      )}
       {!read && <Progress label="Reading the sheet" done={0} total={0} />}
-      {read && !asking && rows === 0 && <Notice kind="warning" message="Nothing here can be imported yet. Check the columns below." />}
-      {read && !asking && <OutcomePreview {...read} choices={choices} onChoose={(more) => setChoices({ ...choices, ...more })} />}
-      {read && <Understanding reading={read.reading} answers={answers} onAnswer={(more) => setAnswers({ ...answers, ...more })} />}
+      {read && !asking && rows === 0 && (
+        <Notice kind="warning" message="Nothing here can be imported yet. Check the columns below." />
+      )}
+      {read && !asking && (
+        <OutcomePreview
+          {...read}
+          choices={choices}
+          onChoose={(more) => setChoices({ ...choices, ...more })}
+        />
+      )}
+      {read && (
+        <Understanding
+          reading={read.reading}
+          answers={answers}
+          onAnswer={(more) => setAnswers({ ...answers, ...more })}
+        />
+      )}
     </Screen>
   );
 }

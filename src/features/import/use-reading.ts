@@ -10,13 +10,24 @@ import { useJournal } from '../shell/services';
 type Sheet = Book['sheets'][number];
 
 /** Reads a sheet again after each answer. `current` is false while the reading shown is of earlier answers. */
-export function useReading(sheet: Sheet, answers: Answers, seasonId: string | undefined): { reading: Reading; preview: Preview; current: boolean } | null {
+export function useReading(
+  sheet: Sheet,
+  answers: Answers,
+  seasonId: string | undefined,
+): { reading: Reading; preview: Preview; current: boolean } | null {
   const { db } = useJournal();
-  const [read, setRead] = useState<{ reading: Reading; preview: Preview; answers: Answers; seasonId?: string } | { error: unknown } | null>(null);
+  const [read, setRead] = useState<
+    { reading: Reading; preview: Preview; answers: Answers; seasonId?: string } | { error: unknown } | null
+  >(null);
   useEffect(() => {
     let wanted = true;
     void readSheet(sheet, answers)
-      .then(async (reading) => ({ reading, preview: await previewImport(db, reading.records, seasonId), answers, seasonId }))
+      .then(async (reading) => ({
+        reading,
+        preview: await previewImport(db, reading.records, seasonId),
+        answers,
+        seasonId,
+      }))
       .catch((error: unknown) => ({ error }))
       .then((result) => wanted && setRead(result));
     return () => void (wanted = false);

@@ -29,11 +29,26 @@ import { useLive } from '../shell/use-live';
 import { PlantsField } from './plants-field';
 import { VoiceField } from './voice-field';
 
-type Values = Pick<Entry, 'text' | 'date' | 'plantIds' | 'flavour' | 'problems'> & { photos: NewMedia[]; clip: NewMedia | null };
+type Values = Pick<Entry, 'text' | 'date' | 'plantIds' | 'flavour' | 'problems'> & {
+  photos: NewMedia[];
+  clip: NewMedia | null;
+};
 
 const mediaIn = ({ photos, clip }: Values): NewMedia[] => (clip ? [...photos, clip] : photos);
 
-function EntryForm({ seasonId, id, initial, draftKey, draft }: { seasonId: string; id?: string; initial: Values; draftKey: string; draft: Partial<Values> | null }): ReactElement {
+function EntryForm({
+  seasonId,
+  id,
+  initial,
+  draftKey,
+  draft,
+}: {
+  seasonId: string;
+  id?: string;
+  initial: Values;
+  draftKey: string;
+  draft: Partial<Values> | null;
+}): ReactElement {
   const journal = useJournal();
   const [recording, setRecording] = useState(false);
   const [restored, setRestored] = useState(draft !== null);
@@ -42,8 +57,18 @@ function EntryForm({ seasonId, id, initial, draftKey, draft }: { seasonId: strin
     draft: { ...initial, ...draft },
     keepsDraft: !recording,
     async save(values, changed) {
-      if (recording) return { ok: false, refusal: { kind: 'invalid', message: 'Stop the recording first, so that it is saved too.' } };
-      return journal.run(saveEntry, { id, seasonId, draftKey, ...(id ? changed : values), ...mediaChanges(mediaIn(initial), mediaIn(values)) });
+      if (recording)
+        return {
+          ok: false,
+          refusal: { kind: 'invalid', message: 'Stop the recording first, so that it is saved too.' },
+        };
+      return journal.run(saveEntry, {
+        id,
+        seasonId,
+        draftKey,
+        ...(id ? changed : values),
+        ...mediaChanges(mediaIn(initial), mediaIn(values)),
+      });
     },
     onSaved() {
       goBack();
@@ -52,8 +77,19 @@ function EntryForm({ seasonId, id, initial, draftKey, draft }: { seasonId: strin
   });
   const { values, dirty, changed } = form;
   const kept = JSON.stringify(dirty ? (id ? changed : values) : null);
-  useEffect(() => void writeSetting(journal.db, draftKey, JSON.parse(kept) ?? undefined).catch(reportFailure('The draft could not be kept')), [journal, draftKey, kept]);
-  const toggle = (problem: string): void => form.set({ problems: values.problems.includes(problem) ? values.problems.filter((other) => other !== problem) : [...values.problems, problem] });
+  useEffect(
+    () =>
+      void writeSetting(journal.db, draftKey, JSON.parse(kept) ?? undefined).catch(
+        reportFailure('The draft could not be kept'),
+      ),
+    [journal, draftKey, kept],
+  );
+  const toggle = (problem: string): void =>
+    form.set({
+      problems: values.problems.includes(problem)
+        ? values.problems.filter((other) => other !== problem)
+        : [...values.problems, problem],
+    });
 
   return (
     <FormScreen
@@ -64,18 +100,44 @@ function EntryForm({ seasonId, id, initial, draftKey, draft }: { seasonId: strin
     >
       {restored && (
         <Notice message="This is the draft that you left.">
-          <Button label="Discard the draft" onPress={() => { form.set(initial); setRestored(false); }} />
+          <Button
+            label="Discard the draft"
+            onPress={() => {
+              form.set(initial);
+              setRestored(false);
+            }}
+          />
         </Notice>
       )}
       <TextField multiline autoFocus={!id} label="What do you see?" {...form.field('text')} />
-      <VoiceField clip={values.clip} onChange={(clip) => form.set({ clip })} onRecording={setRecording} onWords={(words) => form.set(({ text }) => ({ text: [text, words].filter(Boolean).join('\n') }))} />
+      <VoiceField
+        clip={values.clip}
+        onChange={(clip) => form.set({ clip })}
+        onRecording={setRecording}
+        onWords={(words) => form.set(({ text }) => ({ text: [text, words].filter(Boolean).join('\n') }))}
+      />
       <PhotoAttachments form={form} most={MOST_ENTRY_PHOTOS} />
       <PlantsField seasonId={seasonId} {...form.field('plantIds')} />
       <DateField label="Date" {...form.field('date')} />
       <Fold label="Flavour and problems" open={values.flavour !== null || values.problems.length > 0}>
-        <ChoiceField optional label="Flavour, from 1 to 10" options={scoreOptions(10)} {...form.field('flavour')} />
+        <ChoiceField
+          optional
+          label="Flavour, from 1 to 10"
+          options={scoreOptions(10)}
+          {...form.field('flavour')}
+        />
         <Field label="Problems">
-          <Row wrap>{PROBLEMS.map((problem) => <Chip key={problem} role="checkbox" label={PROBLEM_NAMES[problem]} checked={values.problems.includes(problem)} onPress={() => toggle(problem)} />)}</Row>
+          <Row wrap>
+            {PROBLEMS.map((problem) => (
+              <Chip
+                key={problem}
+                role="checkbox"
+                label={PROBLEM_NAMES[problem]}
+                checked={values.problems.includes(problem)}
+                onPress={() => toggle(problem)}
+              />
+            ))}
+          </Row>
         </Field>
       </Fold>
     </FormScreen>
@@ -88,7 +150,11 @@ async function draftOf(db: Parameters<typeof readSetting>[0], key: string): Prom
 
 /** With an id it edits that entry. Otherwise it starts one in a season, about the plants given. */
 export function Composer(): ReactElement | null {
-  const { id, seasonId = '', plantIds } = useLocalSearchParams<{ id?: string; seasonId?: string; plantIds?: string }>();
+  const {
+    id,
+    seasonId = '',
+    plantIds,
+  } = useLocalSearchParams<{ id?: string; seasonId?: string; plantIds?: string }>();
   const journal = useJournal();
   const draftKey = `draft:entry:${id ?? seasonId}`;
   const entry = useLive(entryById, id ?? '');
@@ -104,5 +170,13 @@ export function Composer(): ReactElement | null {
     photos: entry?.media.filter(({ kind }) => kind === 'photo') ?? [],
     clip: entry?.media.find(({ kind }) => kind === 'audio') ?? null,
   };
-  return <EntryForm seasonId={entry?.seasonId ?? seasonId} id={id} initial={initial} draftKey={draftKey} draft={draft} />;
+  return (
+    <EntryForm
+      seasonId={entry?.seasonId ?? seasonId}
+      id={id}
+      initial={initial}
+      draftKey={draftKey}
+      draft={draft}
+    />
+  );
 }

@@ -20,27 +20,56 @@ const MOST_NAMED = 4;
 
 export function namePlants(labels: readonly string[]): string {
   const more = labels.length - MOST_NAMED;
-  return labels.length === 0 ? 'No plant' : labels.slice(0, MOST_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
+  return labels.length === 0
+    ? 'No plant'
+    : labels.slice(0, MOST_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 
-const useStyles = themedStyles((colors) => ({ entry: { paddingTop: space.xs, paddingBottom: space.md, borderBottomWidth: 1, borderColor: colors.rule } }));
+const useStyles = themedStyles((colors) => ({
+  entry: { paddingTop: space.xs, paddingBottom: space.md, borderBottomWidth: 1, borderColor: colors.rule },
+}));
 
-export const EntryCard = memo(function EntryCard({ entry, season }: { entry: Entry; season: Season }): ReactElement {
+export const EntryCard = memo(function EntryCard({
+  entry,
+  season,
+}: {
+  entry: Entry;
+  season: Season;
+}): ReactElement {
   const edit = useEdit(season);
   const date = formatDate(entry.date);
-  const tags = [entry.flavour !== null && `Flavour ${entry.flavour} of 10`, ...entry.problems.map(problemName)].filter(Boolean);
+  const tags = [
+    entry.flavour !== null && `Flavour ${entry.flavour} of 10`,
+    ...entry.problems.map(problemName),
+  ].filter(Boolean);
   return (
     <Column gap="sm" style={useStyles().entry}>
       <Row>
         <Column grow>
           <Text variant="strong">{date}</Text>
-          {entry.plantLabels.length > 0 && <Text variant="caption" tone="muted">{namePlants(entry.plantLabels)}</Text>}
+          {entry.plantLabels.length > 0 && (
+            <Text variant="caption" tone="muted">
+              {namePlants(entry.plantLabels)}
+            </Text>
+          )}
         </Column>
-        <IconButton label={`Edit the entry of ${date}`} icon={Pencil} tone="muted" onPress={() => edit(() => router.push(`/journal/write?id=${entry.id}`))} />
+        <IconButton
+          label={`Edit the entry of ${date}`}
+          icon={Pencil}
+          tone="muted"
+          onPress={() => edit(() => router.push(`/journal/write?id=${entry.id}`))}
+        />
       </Row>
       {entry.text !== '' && <Text selectable>{entry.text}</Text>}
-      {tags.length > 0 && <Text variant="label" tone={entry.problems.length > 0 ? 'amber' : 'leaf'}>{tags.join(' · ')}</Text>}
-      <PhotoStrip photos={entry.media.filter(({ kind }) => kind === 'photo')} owner={{ ownerType: 'journal', ownerId: entry.id }} />
+      {tags.length > 0 && (
+        <Text variant="label" tone={entry.problems.length > 0 ? 'amber' : 'leaf'}>
+          {tags.join(' · ')}
+        </Text>
+      )}
+      <PhotoStrip
+        photos={entry.media.filter(({ kind }) => kind === 'photo')}
+        owner={{ ownerType: 'journal', ownerId: entry.id }}
+      />
       {entry.media.map((clip) => clip.kind === 'audio' && <ClipPlayer key={clip.id} clip={clip} />)}
     </Column>
   );

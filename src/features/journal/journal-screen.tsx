@@ -15,21 +15,53 @@ import { useLive } from '../shell/use-live';
 import { withSeasonParam } from '../shell/with-season-param';
 import { EntryCard } from './entry-card';
 
-export const JournalScreen = withSeasonParam(function SeasonJournal({ season }: { season: Season }): ReactElement {
+export const JournalScreen = withSeasonParam(function SeasonJournal({
+  season,
+}: {
+  season: Season;
+}): ReactElement {
   const [search, setSearch] = useState('');
   const [limit, setLimit] = useState(20);
   const entries = useLive(timeline, { seasonId: season.id, search }, limit);
   const edit = useEdit(season);
   return (
-    <Screen title="Journal" subtitle={season.name} scroll={false} footer={<Button kind="primary" label="Add journal entry" icon={NotebookPen} onPress={() => edit(() => router.push(`/journal/write?seasonId=${season.id}`))} />}>
+    <Screen
+      title="Journal"
+      subtitle={season.name}
+      scroll={false}
+      footer={
+        <Button
+          kind="primary"
+          label="Add journal entry"
+          icon={NotebookPen}
+          onPress={() => edit(() => router.push(`/journal/write?seasonId=${season.id}`))}
+        />
+      }
+    >
       {entries && (
         <List
           data={entries}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <EntryCard entry={item} season={season} />}
           onEndReached={() => entries.length === limit && setLimit(limit * 2)}
-          ListHeaderComponent={<ListHeader><SearchField label="Search the journal" value={search} onChange={setSearch} /></ListHeader>}
-          ListEmptyComponent={search ? <EmptyState title="No entry matches" message="Search looks at the text, and at plant labels and varieties." /> : <EmptyState title="No entries yet" message="Write, say or photograph what you see, for some plants or the whole garden." />}
+          ListHeaderComponent={
+            <ListHeader>
+              <SearchField label="Search the journal" value={search} onChange={setSearch} />
+            </ListHeader>
+          }
+          ListEmptyComponent={
+            search ? (
+              <EmptyState
+                title="No entry matches"
+                message="Search looks at the text, and at plant labels and varieties."
+              />
+            ) : (
+              <EmptyState
+                title="No entries yet"
+                message="Write, say or photograph what you see, for some plants or the whole garden."
+              />
+            )
+          }
         />
       )}
     </Screen>

@@ -19,7 +19,11 @@ export function PlantTasting({ plant }: { plant: PlantDetail }): ReactElement {
   const run = useRun();
   function score(flavour: number): void {
     setOpen(false);
-    void run(saveEntry, { seasonId: plant.seasonId, plantIds: [plant.id], flavour }, `Scored ${flavour} of 10`);
+    void run(
+      saveEntry,
+      { seasonId: plant.seasonId, plantIds: [plant.id], flavour },
+      `Scored ${flavour} of 10`,
+    );
   }
   return (
     <>
@@ -28,7 +32,16 @@ export function PlantTasting({ plant }: { plant: PlantDetail }): ReactElement {
         <Sheet title={`How does ${plant.varietyName} taste?`} onClose={() => setOpen(false)}>
           <Text tone="muted">From 1, not worth eating, to 10, the best you have had.</Text>
           <Row wrap>
-            {scoreOptions(10).map(({ value, label }) => <Button key={value} grow label={`${label} of 10`} text={label} onPress={() => score(value)} style={{ minWidth: '17%', minHeight: 60 }} />)}
+            {scoreOptions(10).map(({ value, label }) => (
+              <Button
+                key={value}
+                grow
+                label={`${label} of 10`}
+                text={label}
+                onPress={() => score(value)}
+                style={{ minWidth: '17%', minHeight: 60 }}
+              />
+            ))}
           </Row>
         </Sheet>
       )}

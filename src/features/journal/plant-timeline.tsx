@@ -18,8 +18,12 @@ export function PlantTimeline({ plant }: { plant: PlantDetail }): ReactElement |
   return (
     <Section title="Journal">
       {entries.length === 0 && <Text tone="muted">No entries yet. Write or say what you see.</Text>}
-      {entries.slice(0, limit).map((entry) => <EntryCard key={entry.id} entry={entry} season={plant.season} />)}
-      {entries.length > limit && <Button kind="quiet" label="Show earlier entries" onPress={() => setLimit(limit + 20)} />}
+      {entries.slice(0, limit).map((entry) => (
+        <EntryCard key={entry.id} entry={entry} season={plant.season} />
+      ))}
+      {entries.length > limit && (
+        <Button kind="quiet" label="Show earlier entries" onPress={() => setLimit(limit + 20)} />
+      )}
     </Section>
   );
 }

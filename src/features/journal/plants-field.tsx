@@ -10,7 +10,12 @@ import { PlantChecklist } from '../garden/plant-checklist';
 import { useLive } from '../shell/use-live';
 import { namePlants } from './entry-card';
 
-export function PlantsField({ seasonId, value, onChange, error }: Omit<FieldProps<string[]>, 'label'> & { seasonId: string }): ReactElement {
+export function PlantsField({
+  seasonId,
+  value,
+  onChange,
+  error,
+}: Omit<FieldProps<string[]>, 'label'> & { seasonId: string }): ReactElement {
   const regions = useLive(garden, seasonId) ?? [];
   const [choosing, setChoosing] = useState(false);
   const ids = new Set(value);
@@ -19,10 +24,25 @@ export function PlantsField({ seasonId, value, onChange, error }: Omit<FieldProp
   const close = (): void => setChoosing(false);
   return (
     <Field label="Plants" error={error}>
-      <Button label={`${names}. Choose plants`} text={names} icon={Sprout} onPress={() => setChoosing(true)} />
+      <Button
+        label={`${names}. Choose plants`}
+        text={names}
+        icon={Sprout}
+        onPress={() => setChoosing(true)}
+      />
       {choosing && (
-        <Sheet list title="Choose plants" onClose={close} footer={<Button kind="primary" label="Done" onPress={close} />}>
-          <PlantChecklist regions={regions} showArchived={chosen.some(({ status }) => status === 'archived')} selected={value} onChange={onChange} />
+        <Sheet
+          list
+          title="Choose plants"
+          onClose={close}
+          footer={<Button kind="primary" label="Done" onPress={close} />}
+        >
+          <PlantChecklist
+            regions={regions}
+            showArchived={chosen.some(({ status }) => status === 'archived')}
+            selected={value}
+            onChange={onChange}
+          />
         </Sheet>
       )}
     </Field>

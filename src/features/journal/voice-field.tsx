@@ -33,7 +33,12 @@ export function VoiceField({ clip, onChange, onRecording, onWords }: VoiceFieldP
     try {
       const file = await files.open(mediaFileName(recorded));
       if (!file) throw new Error('it is not on this device');
-      onWords(await transcribe(file.uri, (await varietyNames(journal.db)).map(({ name }) => name)).finally(file.release));
+      onWords(
+        await transcribe(
+          file.uri,
+          (await varietyNames(journal.db)).map(({ name }) => name),
+        ).finally(file.release),
+      );
     } catch (error) {
       setFault(`The recording is kept, but it could not be turned into text: ${messageOf(error)}`);
     }
@@ -45,7 +50,14 @@ export function VoiceField({ clip, onChange, onRecording, onWords }: VoiceFieldP
     <Column gap="sm">
       <ClipPlayer clip={clip} />
       <Row wrap>
-        {dictation !== 'absent' && <Button label={dictation === 'working' ? 'Listening…' : 'Turn into text'} icon={Captions} disabled={dictation === 'working'} onPress={() => void dictate(clip)} />}
+        {dictation !== 'absent' && (
+          <Button
+            label={dictation === 'working' ? 'Listening…' : 'Turn into text'}
+            icon={Captions}
+            disabled={dictation === 'working'}
+            onPress={() => void dictate(clip)}
+          />
+        )}
         <Button kind="quiet" label="Remove recording" icon={Trash} onPress={() => onChange(null)} />
       </Row>
       {fault && <Notice kind="warning" message={fault} />}

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { defaultStartDate, startSeason } from '@/core/commands/seasons';
 import { yearOf } from '@/core/domain/dates';
+import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -19,7 +20,7 @@ import { TomatoMark } from '@/ui/tomato-mark';
 
 import { FormScreen } from '../shell/form-screen';
 import { setPreferences } from '../shell/preferences';
-import { useJournal } from '../shell/services';
+import { showSample, useJournal } from '../shell/services';
 import { useForm } from '../shell/use-form';
 import { CloudWelcome } from '../sync/cloud-welcome';
 
@@ -76,6 +77,7 @@ export function OnboardingScreen(): ReactElement {
             />
           </Column>
         </Section>
+        <Button label="Look around a sample garden" onPress={() => showSample(true)} />
       </FormScreen>
     </View>
   );

@@ -38,7 +38,12 @@ export function GalleryScreen(): ReactElement | null {
   const picker = usePhotoPicker();
   const columns = Math.max(3, Math.floor(Math.min(useWindowDimensions().width, WIDTH.wide) / 180));
   if (!named) return withoutRecord(named, 'gallery');
-  const add = (): void => picker.ask({ title: 'Add photos', limit: MOST_AT_ONCE, onPhoto: (photo) => run(addPhotos, { ...owner, photos: [photo] }) });
+  const add = (): void =>
+    picker.ask({
+      title: 'Add photos',
+      limit: MOST_AT_ONCE,
+      onPhoto: (photo) => run(addPhotos, { ...owner, photos: [photo] }),
+    });
   return (
     <Screen
       wide
@@ -58,7 +63,9 @@ export function GalleryScreen(): ReactElement | null {
           numColumns={columns}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <PhotoTile captioned photo={item} owner={owner} style={TILE} />}
-          ListEmptyComponent={<EmptyState title="No photos yet" message="Add one from the camera or your library." />}
+          ListEmptyComponent={
+            <EmptyState title="No photos yet" message="Add one from the camera or your library." />
+          }
         />
       )}
     </Screen>

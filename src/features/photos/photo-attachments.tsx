@@ -21,14 +21,23 @@ export function PhotoAttachments({ form, most }: { form: PhotoForm; most: number
   const { card } = useColors();
   const { photos } = form.values;
   const add = (): void =>
-    picker.ask({ title: 'Add a photo', limit: most - photos.length, onPhoto: (photo) => form.set((current) => ({ photos: [...current.photos, photo] })) });
+    picker.ask({
+      title: 'Add a photo',
+      limit: most - photos.length,
+      onPhoto: (photo) => form.set((current) => ({ photos: [...current.photos, photo] })),
+    });
   return (
     <Field label={most === 1 ? 'Photo' : `Photos (up to ${most})`} error={form.errors.photos}>
       <Row wrap>
         {photos.map(({ id }, index) => (
           <View key={id}>
             <Photo id={id} style={{ width: 104 }} />
-            <IconButton label={`Remove photo ${index + 1}`} icon={X} onPress={() => form.set({ photos: photos.filter((photo) => photo.id !== id) })} style={{ position: 'absolute', top: 2, right: 2, backgroundColor: card }} />
+            <IconButton
+              label={`Remove photo ${index + 1}`}
+              icon={X}
+              onPress={() => form.set({ photos: photos.filter((photo) => photo.id !== id) })}
+              style={{ position: 'absolute', top: 2, right: 2, backgroundColor: card }}
+            />
           </View>
         ))}
         {photos.length < most && <Button label="Add a photo" icon={Camera} onPress={add} />}

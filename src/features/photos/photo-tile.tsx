@@ -21,17 +21,39 @@ interface PhotoTileProps {
 
 export function PhotoTile({ photo, owner, name = 'Photo', captioned, style }: PhotoTileProps): ReactElement {
   const words = photo.caption ?? formatDate(photo.date);
-  const label = [name, words, photo.uploadState !== 'uploaded' && photo.uploadState].filter(Boolean).join(', ');
+  const label = [name, words, photo.uploadState !== 'uploaded' && photo.uploadState]
+    .filter(Boolean)
+    .join(', ');
   return (
-    <Touchable label={label} onPress={() => viewPhoto(owner, photo.id)} style={[{ justifyContent: 'flex-start' }, style]}>
+    <Touchable
+      label={label}
+      onPress={() => viewPhoto(owner, photo.id)}
+      style={[{ justifyContent: 'flex-start' }, style]}
+    >
       <Photo id={photo.id} uploadState={photo.uploadState} />
-      {captioned && <Text variant="caption" tone="muted" numberOfLines={1}>{words}</Text>}
+      {captioned && (
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {words}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
 /** A few photos within a screen. */
-export function PhotoStrip({ photos, owner }: { photos: readonly GalleryPhoto[]; owner: MediaOwner }): ReactElement | null {
+export function PhotoStrip({
+  photos,
+  owner,
+}: {
+  photos: readonly GalleryPhoto[];
+  owner: MediaOwner;
+}): ReactElement | null {
   if (photos.length === 0) return null;
-  return <Row wrap>{photos.map((photo) => <PhotoTile key={photo.id} photo={photo} owner={owner} style={{ width: 104 }} />)}</Row>;
+  return (
+    <Row wrap>
+      {photos.map((photo) => (
+        <PhotoTile key={photo.id} photo={photo} owner={owner} style={{ width: 104 }} />
+      ))}
+    </Row>
+  );
 }

@@ -13,7 +13,15 @@ import { useMediaUri } from './use-media-uri';
 const useStyles = themedStyles((colors) => ({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   thumbnail: { aspectRatio: 1, borderRadius: radius.control, backgroundColor: colors.sunken },
-  badge: { position: 'absolute', left: space.xs, bottom: space.xs, maxWidth: '92%', paddingHorizontal: 6, borderRadius: 6, backgroundColor: colors.amberWash },
+  badge: {
+    position: 'absolute',
+    left: space.xs,
+    bottom: space.xs,
+    maxWidth: '92%',
+    paddingHorizontal: 6,
+    borderRadius: 6,
+    backgroundColor: colors.amberWash,
+  },
 }));
 
 interface PhotoProps {
@@ -31,12 +39,26 @@ export function Photo({ id, full, uploadState = 'uploaded', style }: PhotoProps)
   const uri = useMediaUri({ id, format: 'jpg', thumbnail: !full });
   return (
     <View style={[styles.frame, !full && styles.thumbnail, style]}>
-      {uri && <Image aria-hidden source={{ uri }} resizeMode={full ? 'contain' : 'cover'} fadeDuration={0} style={StyleSheet.absoluteFill} />}
+      {uri && (
+        <Image
+          aria-hidden
+          source={{ uri }}
+          resizeMode={full ? 'contain' : 'cover'}
+          fadeDuration={0}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {uri === null && <Icon shape={ImageOff} tone="muted" />}
-      {uri === null && full && <Text tone="muted" align="center">This photo isn’t on this device yet.</Text>}
+      {uri === null && full && (
+        <Text tone="muted" align="center">
+          This photo isn’t on this device yet.
+        </Text>
+      )}
       {uploadState !== 'uploaded' && (
         <View style={styles.badge}>
-          <Text variant="small" tone="amber" numberOfLines={1} maxFontSizeMultiplier={1.5}>{uploadState}</Text>
+          <Text variant="small" tone="amber" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            {uploadState}
+          </Text>
         </View>
       )}
     </View>

@@ -31,7 +31,14 @@ const useStyles = themedStyles((colors) => ({
   slots: { alignItems: 'flex-start' },
   slot: { flex: 1, minWidth: 0 },
   stacked: { minWidth: '100%' },
-  empty: { aspectRatio: 1, alignItems: 'center', borderRadius: radius.control, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
+  empty: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
   replace: { position: 'absolute', top: 2, right: 2, backgroundColor: colors.card },
 }));
 
@@ -44,24 +51,47 @@ export function PlantPhotos({ plant }: { plant: PlantDetail }): ReactElement {
   const edit = useEdit(plant.season);
   const run = useRun();
   return (
-    <Section title="Photos" action={<Button kind="quiet" label={photos.length > 0 ? `Gallery, ${countOf(photos.length, 'photo')}` : 'Gallery'} onPress={() => openGallery(owner)} />}>
+    <Section
+      title="Photos"
+      action={
+        <Button
+          kind="quiet"
+          label={photos.length > 0 ? `Gallery, ${countOf(photos.length, 'photo')}` : 'Gallery'}
+          onPress={() => openGallery(owner)}
+        />
+      }
+    >
       <Row wrap style={styles.slots}>
         {SLOTS.map(([photoRole, name]) => {
           const photo = photos.find((each) => each.photoRole === photoRole);
-          const add = (): void => edit(() => picker.ask({ title: name, limit: 1, onPhoto: (taken) => run(addPhotos, { ...owner, photoRole, photos: [taken] }) }));
+          const add = (): void =>
+            edit(() =>
+              picker.ask({
+                title: name,
+                limit: 1,
+                onPhoto: (taken) => run(addPhotos, { ...owner, photoRole, photos: [taken] }),
+              }),
+            );
           return (
             <Column key={photoRole} gap="xs" style={[styles.slot, cramped && styles.stacked]}>
               {photo ? (
                 <>
                   <PhotoTile photo={photo} owner={owner} name={name} />
-                  <IconButton label={`Replace ${name.toLowerCase()} photo`} icon={Camera} onPress={add} style={styles.replace} />
+                  <IconButton
+                    label={`Replace ${name.toLowerCase()} photo`}
+                    icon={Camera}
+                    onPress={add}
+                    style={styles.replace}
+                  />
                 </>
               ) : (
                 <Touchable label={`Add ${name.toLowerCase()} photo`} onPress={add} style={styles.empty}>
                   <Icon shape={Camera} tone="muted" />
                 </Touchable>
               )}
-              <Text variant="caption" tone="muted" align="center">{name}</Text>
+              <Text variant="caption" tone="muted" align="center">
+                {name}
+              </Text>
             </Column>
           );
         })}

@@ -6,13 +6,17 @@ import type { Media } from '@/core/queries/media';
 import { encodeJpegs } from '@/platform/images';
 
 import { useServices } from '../shell/services';
-import { useDownloads } from '../uploads/downloads';
+import { useRemote } from '../uploads/remote-state';
 
 type Opened = Awaited<ReturnType<MediaFiles['open']>>;
 type Wanted = Pick<Media, 'id' | 'format'> & { thumbnail?: boolean };
 
 /** A download or a restore brings only the photo, so its thumbnail is made when it is first wanted. */
-async function openMedia(files: MediaFiles, wanted: Wanted, download: (() => Promise<boolean>) | null): Promise<Opened> {
+async function openMedia(
+  files: MediaFiles,
+  wanted: Wanted,
+  download: (() => Promise<boolean>) | null,
+): Promise<Opened> {
   const name = wanted.thumbnail ? thumbnailFileName(wanted.id) : mediaFileName(wanted);
   const present = await files.open(name);
   if (present) return present;
@@ -27,7 +31,7 @@ async function openMedia(files: MediaFiles, wanted: Wanted, download: (() => Pro
 /** Where to show or play a file from: undefined while it opens, and null when it is not to be had. */
 export function useMediaUri({ id, format, thumbnail }: Wanted): string | null | undefined {
   const { files } = useServices();
-  const download = useDownloads((state) => state.download);
+  const download = useRemote((state) => state.download);
   const key = `${id} ${thumbnail}`;
   const [shown, setShown] = useState<{ key: string; opened: Opened }>();
   const opened = shown?.key === key ? shown.opened : undefined;

@@ -20,7 +20,11 @@ import { type Services, useServices } from '../shell/services';
 async function keepPhoto({ journal, files }: Services, image: PickedImage): Promise<NewMedia> {
   if (image.size > MAX_PHOTO_BYTES) refuse(`${image.name} is larger than 50 MB.`);
   const [photo, thumbnail] = await encodeJpegs(image.uri, [PHOTO_SIDE, THUMBNAIL_SIDE]).catch(() =>
-    refuse(/\.hei[cf]$/i.test(image.name) ? `${image.name} is a HEIC photo, which can’t be read here. Save it as a JPEG first.` : `${image.name} isn’t a picture that can be read.`),
+    refuse(
+      /\.hei[cf]$/i.test(image.name)
+        ? `${image.name} is a HEIC photo, which can’t be read here. Save it as a JPEG first.`
+        : `${image.name} isn’t a picture that can be read.`,
+    ),
   );
   const { bytes, width, height } = photo!;
   const id = journal.newId();
@@ -47,13 +51,18 @@ export function usePhotoPicker(): { ask: (request: Request) => void; status: Rea
     setTrouble({});
     const faults: string[] = [];
     // The sheet stays until the picker has closed: iOS can't present from a sheet that is going away.
-    const images = await pickImages(source, limit).catch((error: Error) => (faults.push(`The ${source} is unavailable (${error.message}).`), []));
+    const images = await pickImages(source, limit).catch(
+      (error: Error) => (faults.push(`The ${source} is unavailable (${error.message}).`), []),
+    );
     setRequest(null);
     if (images === 'denied') return setTrouble({ denied: source });
     if (images.length > limit) faults.push(`There was room for only ${countOf(limit, 'photo')}.`);
     for (const [done, image] of images.entries()) {
       setProgress({ done, total: images.length });
-      if (done < limit) await keepPhoto(services, image).then(onPhoto, (error: unknown) => faults.push(refusalOf(error).message));
+      if (done < limit)
+        await keepPhoto(services, image).then(onPhoto, (error: unknown) =>
+          faults.push(refusalOf(error).message),
+        );
       image.release();
     }
     setProgress(null);
@@ -67,7 +76,12 @@ export function usePhotoPicker(): { ask: (request: Request) => void; status: Rea
       {trouble.faults?.length ? <Notice kind="error" message={trouble.faults.join('\n')} /> : null}
       {request && (
         <Sheet title={request.title} onClose={() => setRequest(null)}>
-          <Button kind="primary" label="Take a photo" icon={Camera} onPress={() => void pick('camera', request)} />
+          <Button
+            kind="primary"
+            label="Take a photo"
+            icon={Camera}
+            onPress={() => void pick('camera', request)}
+          />
           <Button label="Choose from library" icon={Images} onPress={() => void pick('library', request)} />
         </Sheet>
       )}

@@ -33,7 +33,11 @@ export function viewPhoto({ ownerType, ownerId }: MediaOwner, id: string): void 
 
 function CaptionSheet({ photo, onClose }: { photo: GalleryPhoto; onClose: () => void }): ReactElement {
   const journal = useJournal();
-  const form = useForm({ initial: { caption: photo.caption ?? '' }, save: ({ caption }) => journal.run(captionPhoto, { id: photo.id, caption }), onSaved: onClose });
+  const form = useForm({
+    initial: { caption: photo.caption ?? '' },
+    save: ({ caption }) => journal.run(captionPhoto, { id: photo.id, caption }),
+    onSaved: onClose,
+  });
   return (
     <FormSheet title="Caption" saveLabel="Save caption" form={form} onClose={onClose}>
       <TextField autoFocus label="What does it show?" {...form.field('caption')} />
@@ -42,7 +46,11 @@ function CaptionSheet({ photo, onClose }: { photo: GalleryPhoto; onClose: () => 
 }
 
 export function ViewerScreen(): ReactElement | null {
-  const { id: firstId, ownerType, ownerId } = useLocalSearchParams<Pick<MediaOwner, keyof MediaOwner> & { id: string }>();
+  const {
+    id: firstId,
+    ownerType,
+    ownerId,
+  } = useLocalSearchParams<Pick<MediaOwner, keyof MediaOwner> & { id: string }>();
   const photos = useLive(gallery, { ownerType, ownerId });
   const run = useRun();
   const edit = useEdit();
@@ -72,18 +80,34 @@ export function ViewerScreen(): ReactElement | null {
       subtitle={formatDate(photo.date)}
       actions={
         <>
-          <IconButton label={zoomed ? 'Zoom out' : 'Zoom in'} icon={zoomed ? ZoomOut : ZoomIn} onPress={() => setZoom(zoomed ? UNZOOMED : ZOOMED)} />
+          <IconButton
+            label={zoomed ? 'Zoom out' : 'Zoom in'}
+            icon={zoomed ? ZoomOut : ZoomIn}
+            onPress={() => setZoom(zoomed ? UNZOOMED : ZOOMED)}
+          />
           <IconButton label="Edit caption" icon={Pencil} onPress={() => edit(() => setCaptioning(true))} />
           <IconButton label="Delete photo" icon={Trash} onPress={() => void remove(photos, photo)} />
         </>
       }
       footer={
         <Row>
-          <IconButton label="Previous photo" icon={ChevronLeft} disabled={at === 0} onPress={() => show(photos[at - 1])} />
+          <IconButton
+            label="Previous photo"
+            icon={ChevronLeft}
+            disabled={at === 0}
+            onPress={() => show(photos[at - 1])}
+          />
           <Column grow>
-            <Text align="center" numberOfLines={4} tone={photo.caption ? 'ink' : 'muted'}>{photo.caption ?? 'No caption'}</Text>
+            <Text align="center" numberOfLines={4} tone={photo.caption ? 'ink' : 'muted'}>
+              {photo.caption ?? 'No caption'}
+            </Text>
           </Column>
-          <IconButton label="Next photo" icon={ChevronRight} disabled={at === photos.length - 1} onPress={() => show(photos[at + 1])} />
+          <IconButton
+            label="Next photo"
+            icon={ChevronRight}
+            disabled={at === photos.length - 1}
+            onPress={() => show(photos[at + 1])}
+          />
         </Row>
       }
     >

@@ -50,7 +50,9 @@ export function PlantScreen(): ReactElement | null {
             label="Add journal entry"
             text="Add entry"
             icon={NotebookPen}
-            onPress={() => edit(() => router.push(`/journal/write?seasonId=${plant.seasonId}&plantIds=${id}`))}
+            onPress={() =>
+              edit(() => router.push(`/journal/write?seasonId=${plant.seasonId}&plantIds=${id}`))
+            }
           />
           <Button
             grow

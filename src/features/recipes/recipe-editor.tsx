@@ -37,7 +37,12 @@ function RecipeForm({ recipe }: { recipe: Recipe | null }): ReactElement {
   };
   const form = useForm({
     initial,
-    save: (values, changed) => journal.run(saveRecipe, { id: recipe?.id, ...blankAsNull(changed, 'lastCookedDate'), ...mediaChanges(initial.photos, values.photos) }),
+    save: (values, changed) =>
+      journal.run(saveRecipe, {
+        id: recipe?.id,
+        ...blankAsNull(changed, 'lastCookedDate'),
+        ...mediaChanges(initial.photos, values.photos),
+      }),
     onSaved: ({ value: id }) => (recipe ? goBack() : router.replace(`/recipe/${id}`)),
   });
   const { photos, cooked, lastCookedDate } = form.values;
@@ -59,10 +64,22 @@ function RecipeForm({ recipe }: { recipe: Recipe | null }): ReactElement {
       <ChoiceField label="Category" options={wordOptions(RECIPE_CATEGORIES)} {...form.field('category')} />
       <PhotoAttachments form={form} most={6} />
       {read && photos.length > 0 && (
-        <Button label="Read the text in the photos" icon={ScanText} onPress={() => void readPhotos(read).catch((error: unknown) => toast(`The text could not be read (${messageOf(error)})`))} />
+        <Button
+          label="Read the text in the photos"
+          icon={ScanText}
+          onPress={() =>
+            void readPhotos(read).catch((error: unknown) =>
+              toast(`The text could not be read (${messageOf(error)})`),
+            )
+          }
+        />
       )}
       <TextField multiline label="Recipe" style={{ minHeight: 200 }} {...form.field('body')} />
-      <CheckRow label="I have cooked this" value={cooked} onChange={(on) => form.set({ cooked: on, lastCookedDate: lastCookedDate || journal.today() })} />
+      <CheckRow
+        label="I have cooked this"
+        value={cooked}
+        onChange={(on) => form.set({ cooked: on, lastCookedDate: lastCookedDate || journal.today() })}
+      />
       {cooked && <DateField optional label="Last cooked" {...form.field('lastCookedDate')} />}
       <ChoiceField optional label="Rating" options={scoreOptions(5)} {...form.field('rating')} />
     </FormScreen>
@@ -72,5 +89,9 @@ function RecipeForm({ recipe }: { recipe: Recipe | null }): ReactElement {
 export function RecipeEditor(): ReactElement | null {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const recipe = useLive(recipeById, id ?? '');
-  return id && !recipe ? withoutRecord(recipe as null | undefined, 'recipe') : <RecipeForm recipe={recipe ?? null} />;
+  return id && !recipe ? (
+    withoutRecord(recipe as null | undefined, 'recipe')
+  ) : (
+    <RecipeForm recipe={recipe ?? null} />
+  );
 }

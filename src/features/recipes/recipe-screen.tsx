@@ -19,8 +19,15 @@ import { useEdit } from '../shell/use-edit';
 import { useLive } from '../shell/use-live';
 import { useRun } from '../shell/use-run';
 
-export function recipeFacts({ category, cooked, lastCookedDate, rating }: Pick<Recipe, 'category' | 'cooked' | 'lastCookedDate' | 'rating'>): string {
-  const cooking = cooked ? `Cooked${lastCookedDate ? ` ${formatDate(lastCookedDate)}` : ''}` : 'Not cooked yet';
+export function recipeFacts({
+  category,
+  cooked,
+  lastCookedDate,
+  rating,
+}: Pick<Recipe, 'category' | 'cooked' | 'lastCookedDate' | 'rating'>): string {
+  const cooking = cooked
+    ? `Cooked${lastCookedDate ? ` ${formatDate(lastCookedDate)}` : ''}`
+    : 'Not cooked yet';
   return [capitalised(category), cooking, rating && `Rated ${rating} of 5`].filter(Boolean).join(' · ');
 }
 
@@ -37,11 +44,31 @@ export function RecipeScreen(): ReactElement | null {
       subtitle={recipeFacts(recipe)}
       actions={
         <>
-          <IconButton label="Edit recipe" icon={Pencil} onPress={() => edit(() => router.push(`/recipe/edit?id=${id}`))} />
+          <IconButton
+            label="Edit recipe"
+            icon={Pencil}
+            onPress={() => edit(() => router.push(`/recipe/edit?id=${id}`))}
+          />
           <DeleteButton what="recipe" command={deleteRecipe} id={id} />
         </>
       }
-      footer={<Button kind="primary" label="Cooked it today" icon={ChefHat} onPress={() => edit(() => void run(saveRecipe, { id, cooked: true, lastCookedDate: journal.today() }, 'Marked as cooked'))} />}
+      footer={
+        <Button
+          kind="primary"
+          label="Cooked it today"
+          icon={ChefHat}
+          onPress={() =>
+            edit(
+              () =>
+                void run(
+                  saveRecipe,
+                  { id, cooked: true, lastCookedDate: journal.today() },
+                  'Marked as cooked',
+                ),
+            )
+          }
+        />
+      }
     >
       <PhotoStrip photos={recipe.media} owner={{ ownerType: 'recipe', ownerId: id }} />
       {recipe.body !== '' && <Text selectable>{recipe.body}</Text>}

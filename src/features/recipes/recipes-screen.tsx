@@ -25,7 +25,18 @@ export function RecipesScreen(): ReactElement {
   const shown = useLive(recipes, category, search);
   const edit = useEdit();
   return (
-    <Screen title="Recipes" scroll={false} footer={<Button kind="primary" label="Add recipe" icon={Plus} onPress={() => edit(() => router.push('/recipe/edit'))} />}>
+    <Screen
+      title="Recipes"
+      scroll={false}
+      footer={
+        <Button
+          kind="primary"
+          label="Add recipe"
+          icon={Plus}
+          onPress={() => edit(() => router.push('/recipe/edit'))}
+        />
+      }
+    >
       <List
         data={shown}
         keyExtractor={({ id }) => id}
@@ -36,10 +47,20 @@ export function RecipesScreen(): ReactElement {
           </ListHeader>
         }
         ListEmptyComponent={
-          shown && (category || search ? <EmptyState title="No recipe matches" message="Try another word or category." /> : <EmptyState title="No recipes yet" message="Save one from a photo, a screenshot or text." />)
+          shown &&
+          (category || search ? (
+            <EmptyState title="No recipe matches" message="Try another word or category." />
+          ) : (
+            <EmptyState title="No recipes yet" message="Save one from a photo, a screenshot or text." />
+          ))
         }
         renderItem={({ item }) => (
-          <ListRow title={item.title} detail={recipeFacts(item)} leading={<PlantPicture photoId={item.photoId} fruitColor={null} />} onPress={() => router.push(`/recipe/${item.id}`)} />
+          <ListRow
+            title={item.title}
+            detail={recipeFacts(item)}
+            leading={<PlantPicture photoId={item.photoId} fruitColor={null} />}
+            onPress={() => router.push(`/recipe/${item.id}`)}
+          />
         )}
       />
     </Screen>

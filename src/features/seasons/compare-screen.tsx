@@ -25,33 +25,73 @@ export function CompareScreen(): ReactElement {
   const ids = picked ?? all.slice(0, 2).map(({ id }) => id);
   const compared = useLive(comparedSeasons, ids) ?? [];
   const weigh = useWeigh();
-  const toggle = (id: string): void => setPicked(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id].slice(-MOST_COMPARED));
+  const toggle = (id: string): void =>
+    setPicked(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id].slice(-MOST_COMPARED));
 
   const totals: { name: string; text: (of: Totals) => string }[] = [
     { name: 'Total weight', text: ({ grams }) => weigh(grams) },
     { name: 'Fruit', text: ({ fruit }) => formatNumber(fruit) },
-    { name: 'Harvests', text: ({ harvests, plants }) => `${formatNumber(harvests)}, from ${countOf(plants, 'plant')}` },
+    {
+      name: 'Harvests',
+      text: ({ harvests, plants }) => `${formatNumber(harvests)}, from ${countOf(plants, 'plant')}`,
+    },
   ];
-  const varieties = [...new Map([...compared].reverse().flatMap((season) => season.varieties.map((variety) => [variety.varietyId, variety]))).values()];
+  const varieties = [
+    ...new Map(
+      [...compared]
+        .reverse()
+        .flatMap((season) => season.varieties.map((variety) => [variety.varietyId, variety])),
+    ).values(),
+  ];
   const varietyFigures = compared.map((season) => {
     const of = new Map(season.varieties.map((variety) => [variety.varietyId, variety]));
     return {
       label: season.name,
-      text: ({ varietyId }: { varietyId: string }) => (of.has(varietyId) ? weigh(of.get(varietyId)!.grams) : 'Not grown'),
-      note: ({ varietyId }: { varietyId: string }) => (of.get(varietyId)?.plants ? countOf(of.get(varietyId)!.plants, 'plant') : null),
+      text: ({ varietyId }: { varietyId: string }) =>
+        of.has(varietyId) ? weigh(of.get(varietyId)!.grams) : 'Not grown',
+      note: ({ varietyId }: { varietyId: string }) =>
+        of.get(varietyId)?.plants ? countOf(of.get(varietyId)!.plants, 'plant') : null,
     };
   });
 
   return (
     <Screen title="Compare seasons" subtitle="Choose two or three">
-      <Row wrap>{all.map(({ id, name }) => <Chip key={id} role="checkbox" label={name} checked={ids.includes(id)} onPress={() => toggle(id)} />)}</Row>
-      {all.length > 0 && ids.length < 2 && <EmptyState title="Choose another season" message="Two or three seasons are shown side by side." />}
+      <Row wrap>
+        {all.map(({ id, name }) => (
+          <Chip key={id} role="checkbox" label={name} checked={ids.includes(id)} onPress={() => toggle(id)} />
+        ))}
+      </Row>
+      {all.length > 0 && ids.length < 2 && (
+        <EmptyState title="Choose another season" message="Two or three seasons are shown side by side." />
+      )}
       {ids.length > 1 && compared.length > 1 && (
         <>
           <CumulativeChart seasons={compared} />
-          <Column>{totals.map((row) => <FigureRow key={row.name} item={row} figures={compared.map((season) => ({ label: season.name, text: () => row.text(season.totals) }))} />)}</Column>
+          <Column>
+            {totals.map((row) => (
+              <FigureRow
+                key={row.name}
+                item={row}
+                figures={compared.map((season) => ({
+                  label: season.name,
+                  text: () => row.text(season.totals),
+                }))}
+              />
+            ))}
+          </Column>
           <Section title="Each variety">
-            <SomeRows items={varieties} render={(variety) => <FigureRow key={variety.varietyId} item={variety} figures={varietyFigures} leading={<TomatoMark color={variety.fruitColor} size={24} />} onPress={() => router.push(`/variety/${variety.varietyId}`)} />} />
+            <SomeRows
+              items={varieties}
+              render={(variety) => (
+                <FigureRow
+                  key={variety.varietyId}
+                  item={variety}
+                  figures={varietyFigures}
+                  leading={<TomatoMark color={variety.fruitColor} size={24} />}
+                  onPress={() => router.push(`/variety/${variety.varietyId}`)}
+                />
+              )}
+            />
           </Section>
         </>
       )}

@@ -11,20 +11,34 @@ import { useJournal } from '../shell/services';
 import { blankAsNull, type Form, useForm } from '../shell/use-form';
 import { withSeasonParam } from '../shell/with-season-param';
 
-export function SeasonDates({ form }: { form: Pick<Form<{ startDate: string; endDate: string }>, 'field'> }): ReactElement {
+export function SeasonDates({
+  form,
+}: {
+  form: Pick<Form<{ startDate: string; endDate: string }>, 'field'>;
+}): ReactElement {
   return (
     <>
       <DateField label="Start date" {...form.field('startDate')} />
-      <DateField optional label="End date" hint="Without one, the season spans twelve months." {...form.field('endDate')} />
+      <DateField
+        optional
+        label="End date"
+        hint="Without one, the season spans twelve months."
+        {...form.field('endDate')}
+      />
     </>
   );
 }
 
-export const EditSeasonScreen = withSeasonParam(function SeasonForm({ season }: { season: Season }): ReactElement {
+export const EditSeasonScreen = withSeasonParam(function SeasonForm({
+  season,
+}: {
+  season: Season;
+}): ReactElement {
   const journal = useJournal();
   const form = useForm({
     initial: { name: season.name, startDate: season.startDate, endDate: season.endDate ?? '' },
-    save: (_values, changed) => journal.run(editSeason, { id: season.id, ...blankAsNull(changed, 'endDate') }),
+    save: (_values, changed) =>
+      journal.run(editSeason, { id: season.id, ...blankAsNull(changed, 'endDate') }),
     onSaved: goBack,
   });
   return (

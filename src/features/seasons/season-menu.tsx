@@ -26,17 +26,40 @@ export function SeasonMenu({ season }: { season: Season }): ReactElement {
     router.dismissTo('/');
   }
   async function remove(): Promise<void> {
-    const message = 'This also deletes its plants, harvests, journal entries, awards and photos. Recently deleted keeps them for 30 days.';
-    if ((await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete season', destructive: true })) && (await run(deleteSeason, id, `Deleted ${name}`)).ok) goBack();
+    const message =
+      'This also deletes its plants, harvests, journal entries, awards and photos. Recently deleted keeps them for 30 days.';
+    if (
+      (await confirm({
+        title: `Delete ${name}?`,
+        message,
+        confirmLabel: 'Delete season',
+        destructive: true,
+      })) &&
+      (await run(deleteSeason, id, `Deleted ${name}`)).ok
+    )
+      goBack();
   }
   return (
     <Menu
       label="Season actions"
       items={[
         { label: 'Show in the Garden', icon: Sprout, onPress: showInGarden },
-        { label: 'Edit name and dates', icon: Pencil, onPress: () => edit(() => router.push(`/season/${id}/edit`)) },
-        status === 'active' && { label: 'Archive season', icon: Archive, onPress: () => void run(setSeasonStatus, { id, status: 'archived' }, `Archived ${name}`) },
-        status === 'active' && { label: 'Delete', icon: Trash, destructive: true, onPress: () => void remove() },
+        {
+          label: 'Edit name and dates',
+          icon: Pencil,
+          onPress: () => edit(() => router.push(`/season/${id}/edit`)),
+        },
+        status === 'active' && {
+          label: 'Archive season',
+          icon: Archive,
+          onPress: () => void run(setSeasonStatus, { id, status: 'archived' }, `Archived ${name}`),
+        },
+        status === 'active' && {
+          label: 'Delete',
+          icon: Trash,
+          destructive: true,
+          onPress: () => void remove(),
+        },
       ]}
     />
   );

@@ -47,31 +47,70 @@ function VarietyTable({ varieties }: { varieties: readonly VarietyInSeason[] }):
   const [sorted, sortControl] = useSorted<VarietyInSeason>(varieties, figures, weight.label);
   return (
     <Section title="Varieties" action={sortControl}>
-      <SomeRows items={sorted} render={(variety) => <FigureRow key={variety.varietyId} item={variety} figures={figures} leading={<TomatoMark color={variety.fruitColor} size={24} />} onPress={() => router.push(`/variety/${variety.varietyId}`)} />} />
+      <SomeRows
+        items={sorted}
+        render={(variety) => (
+          <FigureRow
+            key={variety.varietyId}
+            item={variety}
+            figures={figures}
+            leading={<TomatoMark color={variety.fruitColor} size={24} />}
+            onPress={() => router.push(`/variety/${variety.varietyId}`)}
+          />
+        )}
+      />
     </Section>
   );
 }
 
-export const SeasonScreen = withSeasonParam(function SeasonDetail({ season }: { season: Season }): ReactElement {
+export const SeasonScreen = withSeasonParam(function SeasonDetail({
+  season,
+}: {
+  season: Season;
+}): ReactElement {
   const figures = useLive(seasonFigures, season.id);
   const unit = useWeightUnit();
   const weigh = useWeigh();
-  const bars = everyWeek(figures?.weeks ?? []).map(({ monday, grams }) => ({ label: formatDay(monday), grams }));
+  const bars = everyWeek(figures?.weeks ?? []).map(({ monday, grams }) => ({
+    label: formatDay(monday),
+    grams,
+  }));
   return (
     <Screen
       wide
       title={season.name}
       subtitle={`${formatDate(season.startDate)} to ${formatDate(seasonEnd(season))}`}
       actions={<SeasonMenu season={season} />}
-      footer={season.status === 'active' && <Button kind="primary" label="Wrap-up guide" icon={ListChecks} onPress={() => router.push(`/wrap-up?seasonId=${season.id}`)} />}
+      footer={
+        season.status === 'active' && (
+          <Button
+            kind="primary"
+            label="Wrap-up guide"
+            icon={ListChecks}
+            onPress={() => router.push(`/wrap-up?seasonId=${season.id}`)}
+          />
+        )
+      }
     >
       <ArchivedNotice season={season} />
       {figures && (
         <Columns when="wide">
           <Column gap="md">
             <TotalsCards totals={figures.totals} />
-            <Text variant="caption" tone="muted">From {countOf(figures.totals.plants, 'plant')} of {countOf(figures.varieties.length, 'variety', 'varieties')}</Text>
-            <Row wrap>{LINKS.map(([label, icon, path]) => <Chip key={label} label={label} leading={<Icon shape={icon} tone="leaf" size={18} />} onPress={() => router.push(`${path}${season.id}`)} />)}</Row>
+            <Text variant="caption" tone="muted">
+              From {countOf(figures.totals.plants, 'plant')} of{' '}
+              {countOf(figures.varieties.length, 'variety', 'varieties')}
+            </Text>
+            <Row wrap>
+              {LINKS.map(([label, icon, path]) => (
+                <Chip
+                  key={label}
+                  label={label}
+                  leading={<Icon shape={icon} tone="leaf" size={18} />}
+                  onPress={() => router.push(`${path}${season.id}`)}
+                />
+              ))}
+            </Row>
           </Column>
           {bars.length === 0 ? (
             <Text tone="muted">No harvests yet. The weeks are charted here once you log one.</Text>

@@ -20,14 +20,31 @@ export function SeasonsScreen(): ReactElement {
   const weigh = useWeigh();
   const unit = useWeightUnit();
   const edit = useEdit();
-  const bars = seasons.flatMap(({ name, totals }) => (totals?.harvests ? { label: name.slice(0, 9), grams: totals.grams } : [])).reverse();
+  const bars = seasons
+    .flatMap(({ name, totals }) => (totals?.harvests ? { label: name.slice(0, 9), grams: totals.grams } : []))
+    .reverse();
   return (
     <TabScreen
       title="Seasons"
       footer={
         <Row wrap>
-          {seasons.length > 1 && <Button grow label="Compare seasons" text="Compare" icon={Columns3} onPress={() => router.push('/compare')} />}
-          <Button grow kind="primary" label="Start a new season" text="New season" icon={Plus} onPress={() => edit(() => router.push('/new-season'))} />
+          {seasons.length > 1 && (
+            <Button
+              grow
+              label="Compare seasons"
+              text="Compare"
+              icon={Columns3}
+              onPress={() => router.push('/compare')}
+            />
+          )}
+          <Button
+            grow
+            kind="primary"
+            label="Start a new season"
+            text="New season"
+            icon={Plus}
+            onPress={() => edit(() => router.push('/new-season'))}
+          />
         </Row>
       }
     >
@@ -37,7 +54,9 @@ export function SeasonsScreen(): ReactElement {
             <ListRow
               key={id}
               title={name}
-              detail={[countOf(totals?.plants ?? 0, 'plant'), status === 'archived' && 'Archived'].filter(Boolean).join(' · ')}
+              detail={[countOf(totals?.plants ?? 0, 'plant'), status === 'archived' && 'Archived']
+                .filter(Boolean)
+                .join(' · ')}
               value={weigh(totals ? totals.grams : 0)}
               valueDetail={countOf(totals?.harvests ?? 0, 'harvest')}
               onPress={() => router.push(`/season/${id}`)}

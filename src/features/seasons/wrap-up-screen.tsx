@@ -28,19 +28,35 @@ export const WrapUpScreen = withSeasonParam(function WrapUp({ season }: { season
   const [chosen, setChosen] = useState<string[]>();
   const regions = useLive(garden, season.id);
   const run = useRun();
-  const standing = regions?.flatMap(({ plants }) => plants.filter(({ status }) => status !== 'archived').map(({ id }) => id)) ?? [];
+  const standing =
+    regions?.flatMap(({ plants }) =>
+      plants.filter(({ status }) => status !== 'archived').map(({ id }) => id),
+    ) ?? [];
   const ids = (chosen ?? standing).filter((id) => standing.includes(id));
   const archiving = step === 0 && ids.length > 0;
 
   async function finish(): Promise<void> {
-    const message = 'An archived season is read-only, and stays in all your figures. You can reopen it at any time.';
-    if (season.status === 'active' && (await confirm({ title: `Archive ${season.name}?`, message, confirmLabel: 'Archive season', cancelLabel: 'Leave it open' }))) {
-      if (!(await run(setSeasonStatus, { id: season.id, status: 'archived' }, `Archived ${season.name}`)).ok) return;
+    const message =
+      'An archived season is read-only, and stays in all your figures. You can reopen it at any time.';
+    if (
+      season.status === 'active' &&
+      (await confirm({
+        title: `Archive ${season.name}?`,
+        message,
+        confirmLabel: 'Archive season',
+        cancelLabel: 'Leave it open',
+      }))
+    ) {
+      if (!(await run(setSeasonStatus, { id: season.id, status: 'archived' }, `Archived ${season.name}`)).ok)
+        return;
     }
     goBack();
   }
   const next = (): void => (step < STEPS.length - 1 ? setStep(step + 1) : void finish());
-  const archive = (): void => void run(setPlantsArchived, { ids, archived: true }, `Archived ${countOf(ids.length, 'plant')}`).then(({ ok }) => ok && next());
+  const archive = (): void =>
+    void run(setPlantsArchived, { ids, archived: true }, `Archived ${countOf(ids.length, 'plant')}`).then(
+      ({ ok }) => ok && next(),
+    );
 
   return (
     <Screen
@@ -49,13 +65,36 @@ export const WrapUpScreen = withSeasonParam(function WrapUp({ season }: { season
       scroll={step > 0}
       footer={
         <Row wrap>
-          {step > 0 && <Button grow label="Previous step" text="Previous" onPress={() => setStep(step - 1)} />}
+          {step > 0 && (
+            <Button grow label="Previous step" text="Previous" onPress={() => setStep(step - 1)} />
+          )}
           {archiving && <Button grow label="Skip" onPress={next} />}
-          <Button grow kind="primary" label={archiving ? `Archive ${countOf(ids.length, 'plant')}` : step === STEPS.length - 1 ? 'Finish' : 'Next'} onPress={archiving ? archive : next} />
+          <Button
+            grow
+            kind="primary"
+            label={
+              archiving
+                ? `Archive ${countOf(ids.length, 'plant')}`
+                : step === STEPS.length - 1
+                  ? 'Finish'
+                  : 'Next'
+            }
+            onPress={archiving ? archive : next}
+          />
         </Row>
       }
     >
-      {step === 0 && regions && (standing.length > 0 ? <PlantChecklist regions={regions} showArchived={false} selected={ids} onChange={setChosen} /> : <EmptyState color="red" title="No plants left to archive" message="Archived plants stay in all your figures." />)}
+      {step === 0 &&
+        regions &&
+        (standing.length > 0 ? (
+          <PlantChecklist regions={regions} showArchived={false} selected={ids} onChange={setChosen} />
+        ) : (
+          <EmptyState
+            color="red"
+            title="No plants left to archive"
+            message="Archived plants stay in all your figures."
+          />
+        ))}
       {step === 1 && (
         <>
           <Notice message="While the season is fresh, decide which varieties come back.">

@@ -37,8 +37,32 @@ export function SeedBoxScreen(): ReactElement {
   const lots = useLive(seedLots);
   const edit = useEdit();
   return (
-    <Screen title="Seed box" subtitle="Oldest first" scroll={false} footer={<Button kind="primary" label="Add seed lot" icon={Plus} onPress={() => edit(() => router.push('/seed-lot'))} />}>
-      {lots && <List data={lots} keyExtractor={({ id }) => id} renderItem={({ item }) => <SeedLotRow lot={item} />} ListEmptyComponent={<EmptyState title="The seed box is empty" message="Record the seed that you buy, save, trade or are given." />} />}
+    <Screen
+      title="Seed box"
+      subtitle="Oldest first"
+      scroll={false}
+      footer={
+        <Button
+          kind="primary"
+          label="Add seed lot"
+          icon={Plus}
+          onPress={() => edit(() => router.push('/seed-lot'))}
+        />
+      }
+    >
+      {lots && (
+        <List
+          data={lots}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <SeedLotRow lot={item} />}
+          ListEmptyComponent={
+            <EmptyState
+              title="The seed box is empty"
+              message="Record the seed that you buy, save, trade or are given."
+            />
+          }
+        />
+      )}
     </Screen>
   );
 }

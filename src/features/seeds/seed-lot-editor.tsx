@@ -27,7 +27,16 @@ function LotResults({ seedLotId }: { seedLotId: string }): ReactElement | null {
   const [results] = useLive(performanceBy<'varietyId'>, ['varietyId'], { seedLotId }) ?? [];
   const { plants, perPlant, maturity } = usePerformanceFigures();
   if (!results) return null;
-  return <FigureRow item={{ ...results, name: 'How its plants did' }} figures={[{ ...plants, note: ({ deaths }) => (deaths ? countOf(deaths, 'died', 'died') : null) }, perPlant, maturity]} />;
+  return (
+    <FigureRow
+      item={{ ...results, name: 'How its plants did' }}
+      figures={[
+        { ...plants, note: ({ deaths }) => (deaths ? countOf(deaths, 'died', 'died') : null) },
+        perPlant,
+        maturity,
+      ]}
+    />
+  );
 }
 
 function SeedLotForm({ lot }: { lot: Partial<SeedLot> }): ReactElement {
@@ -46,12 +55,22 @@ function SeedLotForm({ lot }: { lot: Partial<SeedLot> }): ReactElement {
     },
     save(values, changed) {
       const { quantity, yearPacked, ...typed } = blankAsNull(id ? changed : values, 'acquiredDate');
-      return journal.run(saveSeedLot, { id, ...typed, ...(quantity !== undefined && { quantity: parseGrouped(quantity) }), ...(yearPacked !== undefined && { yearPacked: parseDecimal(yearPacked) }) });
+      return journal.run(saveSeedLot, {
+        id,
+        ...typed,
+        ...(quantity !== undefined && { quantity: parseGrouped(quantity) }),
+        ...(yearPacked !== undefined && { yearPacked: parseDecimal(yearPacked) }),
+      });
     },
     onSaved: goBack,
   });
   return (
-    <FormScreen title={id ? 'Seed lot' : 'New seed lot'} form={form} saveLabel="Save seed lot" actions={id && <DeleteButton what="seed lot" command={deleteSeedLot} id={id} form={form} />}>
+    <FormScreen
+      title={id ? 'Seed lot' : 'New seed lot'}
+      form={form}
+      saveLabel="Save seed lot"
+      actions={id && <DeleteButton what="seed lot" command={deleteSeedLot} id={id} form={form} />}
+    >
       {id && <LotResults seedLotId={id} />}
       <VarietyField autoFocus={!lot.varietyName} {...form.field('varietyName')} />
       <ChoiceField label="Source" options={wordOptions(SEED_SOURCES)} {...form.field('source')} />
@@ -72,5 +91,9 @@ export function SeedLotEditor(): ReactElement | null {
   const lots = useLive(seedLots, { id: id ?? '' });
   const variety = useLive(varietyById, varietyId);
   if (!lots || variety === undefined) return null;
-  return id && !lots[0] ? withoutRecord(null, 'seed lot') : <SeedLotForm lot={lots[0] ?? { varietyName: variety?.name }} />;
+  return id && !lots[0] ? (
+    withoutRecord(null, 'seed lot')
+  ) : (
+    <SeedLotForm lot={lots[0] ?? { varietyName: variety?.name }} />
+  );
 }

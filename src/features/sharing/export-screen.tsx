@@ -20,9 +20,15 @@ export function ExportScreen(): ReactElement {
   const journal = useJournal();
   const job = useJob();
   const [seasonId, setSeasonId] = useState(useLocalSearchParams<{ seasonId?: string }>().seasonId);
-  const options = [{ value: undefined, label: 'Everything' }, ...(useLive(seasons) ?? []).map(({ id, name }) => ({ value: id, label: name }))];
+  const options = [
+    { value: undefined, label: 'Everything' },
+    ...(useLive(seasons) ?? []).map(({ id, name }) => ({ value: id, label: name })),
+  ];
   const name = `${fileName(`tomato journal ${options.find(({ value }) => value === seasonId)?.label}`)}.zip`;
-  const share = (): void => job.start(() => shareFile(name, 'application/zip', async (write) => write(await exportZip(journal.db, seasonId))));
+  const share = (): void =>
+    job.start(() =>
+      shareFile(name, 'application/zip', async (write) => write(await exportZip(journal.db, seasonId))),
+    );
   return (
     <Screen
       title="Export"
@@ -32,7 +38,10 @@ export function ExportScreen(): ReactElement {
         </JobBar>
       }
     >
-      <Text>A zip of six spreadsheets: plants, harvests, journal, seed lots, varieties and highlights. Weights are in grams. For photos, recordings and recipes too, make a backup in Settings.</Text>
+      <Text>
+        A zip of six spreadsheets: plants, harvests, journal, seed lots, varieties and highlights. Weights are
+        in grams. For photos, recordings and recipes too, make a backup in Settings.
+      </Text>
       <ChoiceField label="What to export" options={options} value={seasonId} onChange={setSeasonId} />
     </Screen>
   );

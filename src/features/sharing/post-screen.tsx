@@ -13,7 +13,10 @@ import { useLive } from '../shell/use-live';
 import { INNER_WIDTH, Poster } from './poster';
 import { INK, Picture, Signature, Words } from './poster-parts';
 
-const FORMATS = [{ value: 1080, label: 'Square' }, { value: 1920, label: 'Tall' }] as const;
+const FORMATS = [
+  { value: 1080, label: 'Square' },
+  { value: 1920, label: 'Tall' },
+] as const;
 
 export function PostScreen(): ReactElement | null {
   const subject = useLive(post, useLocalSearchParams<Pick<PostSubject, keyof PostSubject>>());
@@ -21,17 +24,32 @@ export function PostScreen(): ReactElement | null {
   const weigh = useWeigh();
   if (!subject) return withoutRecord(subject, 'harvest');
   const { title, subtitle, grams, fruit, heaviestFruitG, colors, photoIds } = subject;
-  const [figure = 'Growing', ...others] = [grams && weigh(grams), fruit && countOf(fruit, 'fruit', 'fruit'), fruit !== 1 && heaviestFruitG && `heaviest ${weigh(heaviestFruitG)}`].filter((part) => typeof part === 'string');
+  const [figure = 'Growing', ...others] = [
+    grams && weigh(grams),
+    fruit && countOf(fruit, 'fruit', 'fruit'),
+    fruit !== 1 && heaviestFruitG && `heaviest ${weigh(heaviestFruitG)}`,
+  ].filter((part) => typeof part === 'string');
   const line = [...others, subtitle].join(' · ');
   return (
     <Screen title="Share a post">
       <ChoiceChips label="Format" options={FORMATS} value={height} onChange={setHeight} />
-      <Poster name={`${title} ${subtitle}`} summary={`${title}: ${figure} · ${line}`} height={height} photoIds={photoIds}>
+      <Poster
+        name={`${title} ${subtitle}`}
+        summary={`${title}: ${figure} · ${line}`}
+        height={height}
+        photoIds={photoIds}
+      >
         <Picture markSize={250} colors={colors} />
         <View>
-          <Words serif size={68} width={INNER_WIDTH} color={INK.gold}>{title}</Words>
-          <Words serif size={132} width={INNER_WIDTH} color={INK.cream}>{figure}</Words>
-          <Words size={38} width={INNER_WIDTH} color={INK.cream}>{line}</Words>
+          <Words serif size={68} width={INNER_WIDTH} color={INK.gold}>
+            {title}
+          </Words>
+          <Words serif size={132} width={INNER_WIDTH} color={INK.cream}>
+            {figure}
+          </Words>
+          <Words size={38} width={INNER_WIDTH} color={INK.cream}>
+            {line}
+          </Words>
         </View>
         <Signature />
       </Poster>

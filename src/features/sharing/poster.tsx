@@ -31,7 +31,14 @@ interface PosterProps {
 }
 
 /** Shows a poster, lets its photo be chosen, and shares it as a PNG drawn from a second copy at full size. */
-export function Poster({ name, summary, height, photoIds, shareable = true, children }: PosterProps): ReactElement {
+export function Poster({
+  name,
+  summary,
+  height,
+  photoIds,
+  shareable = true,
+  children,
+}: PosterProps): ReactElement {
   const [chosen, setChosen] = useState<string | null>();
   const photoId = chosen === undefined ? (photoIds[0] ?? null) : chosen;
   const uri = useMediaUri({ id: photoId ?? '', format: 'jpg' });
@@ -39,12 +46,25 @@ export function Poster({ name, summary, height, photoIds, shareable = true, chil
   const fullSize = useRef<ComponentRef<typeof View>>(null);
   const job = useJob();
   const window = useWindowDimensions();
-  const previewUnit = Math.min((Math.min(window.width, 520) - 2 * space.lg) / WIDTH, Math.max(360, window.height - 300) / height);
+  const previewUnit = Math.min(
+    (Math.min(window.width, 520) - 2 * space.lg) / WIDTH,
+    Math.max(360, window.height - 300) / height,
+  );
   const ready = !photoId || uri === null || (uri !== undefined && uri === loadedUri);
 
   const sheet = (unit: number, onPhotoLoad?: () => void): ReactElement => (
     <PosterContext value={{ unit, photoUri: (photoId && uri) || null, onPhotoLoad }}>
-      <View style={{ width: WIDTH * unit, height: height * unit, padding: MARGIN * unit, gap: 36 * unit, backgroundColor: INK.ground }}>{children}</View>
+      <View
+        style={{
+          width: WIDTH * unit,
+          height: height * unit,
+          padding: MARGIN * unit,
+          gap: 36 * unit,
+          backgroundColor: INK.ground,
+        }}
+      >
+        {children}
+      </View>
     </PosterContext>
   );
   const share = (): void =>
@@ -55,7 +75,14 @@ export function Poster({ name, summary, height, photoIds, shareable = true, chil
 
   return (
     <Column gap="md">
-      <View accessible role="img" aria-label={summary} style={{ alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden' }}>{sheet(previewUnit)}</View>
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        style={{ alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden' }}
+      >
+        {sheet(previewUnit)}
+      </View>
       {shareable && (
         <JobBar job={job} label="Drawing the picture">
           <Button kind="primary" label="Share the picture" icon={Share} disabled={!ready} onPress={share} />
@@ -63,13 +90,25 @@ export function Poster({ name, summary, height, photoIds, shareable = true, chil
       )}
       {photoIds.length > 0 && (
         <Row wrap role="radiogroup" aria-label="Photo">
-          {photoIds.map((id, index) => <Chip key={id} role="radio" label={`Photo ${index + 1}`} text={String(index + 1)} checked={id === photoId} trailing={<Photo id={id} style={{ width: 36 }} />} onPress={() => setChosen(id)} />)}
+          {photoIds.map((id, index) => (
+            <Chip
+              key={id}
+              role="radio"
+              label={`Photo ${index + 1}`}
+              text={String(index + 1)}
+              checked={id === photoId}
+              trailing={<Photo id={id} style={{ width: 36 }} />}
+              onPress={() => setChosen(id)}
+            />
+          ))}
           <Chip role="radio" label="No photo" checked={!photoId} onPress={() => setChosen(null)} />
         </Row>
       )}
       {shareable && (
         <View aria-hidden style={{ position: 'absolute', top: 0, left: -4 * WIDTH, height: 1 }}>
-          <View ref={fullSize} collapsable={false} style={{ position: 'absolute' }}>{sheet(1 / PixelRatio.get(), () => setLoadedUri(uri ?? undefined))}</View>
+          <View ref={fullSize} collapsable={false} style={{ position: 'absolute' }}>
+            {sheet(1 / PixelRatio.get(), () => setLoadedUri(uri ?? undefined))}
+          </View>
         </View>
       )}
     </Column>

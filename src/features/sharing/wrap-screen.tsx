@@ -16,7 +16,13 @@ import { INNER_WIDTH, Poster } from './poster';
 import { INK, Picture, Signature, useUnit, Words } from './poster-parts';
 
 function totalsLine({ totals: { fruit, harvests, plants, uncounted } }: Wrap): string {
-  return [fruit && `${countOf(fruit, 'fruit', 'fruit')}${uncounted ? ' counted' : ''}`, countOf(harvests, 'harvest'), plants && countOf(plants, 'plant')].filter(Boolean).join(' · ');
+  return [
+    fruit && `${countOf(fruit, 'fruit', 'fruit')}${uncounted ? ' counted' : ''}`,
+    countOf(harvests, 'harvest'),
+    plants && countOf(plants, 'plant'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function WrapSheet({ name, wrap }: { name: string; wrap: Wrap }): ReactElement {
@@ -28,22 +34,43 @@ function WrapSheet({ name, wrap }: { name: string; wrap: Wrap }): ReactElement {
     <>
       <View>
         <Words serif size={64} width={INNER_WIDTH} color={INK.gold}>{`My tomatoes, ${name}`}</Words>
-        <Words serif size={150} width={INNER_WIDTH} color={INK.cream}>{totals.grams === null ? countOf(totals.fruit ?? 0, 'fruit', 'fruit') : weigh(totals.grams)}</Words>
-        <Words size={42} width={INNER_WIDTH} color={INK.cream}>{totalsLine(wrap)}</Words>
+        <Words serif size={150} width={INNER_WIDTH} color={INK.cream}>
+          {totals.grams === null ? countOf(totals.fruit ?? 0, 'fruit', 'fruit') : weigh(totals.grams)}
+        </Words>
+        <Words size={42} width={INNER_WIDTH} color={INK.cream}>
+          {totalsLine(wrap)}
+        </Words>
       </View>
       <Picture markSize={250} colors={[...top, ...awards].map(({ fruitColor }) => fruitColor)} />
       {top.length > 0 && (
-        <View style={{ gap: 18 * unit, padding: 36 * unit, borderRadius: 36 * unit, backgroundColor: INK.paper }}>
-          <Words size={30} width={800} color={INK.leaf}>{`TOP OF ${countOf(wrap.varietyCount, 'VARIETY', 'VARIETIES')}`}</Words>
+        <View
+          style={{ gap: 18 * unit, padding: 36 * unit, borderRadius: 36 * unit, backgroundColor: INK.paper }}
+        >
+          <Words
+            size={30}
+            width={800}
+            color={INK.leaf}
+          >{`TOP OF ${countOf(wrap.varietyCount, 'VARIETY', 'VARIETIES')}`}</Words>
           {top.map(({ varietyId, name: variety, fruitColor, grams }) => (
             <View key={varietyId} style={row}>
               <TomatoMark color={fruitColor} size={72 * unit} />
               <View style={{ flex: 1, gap: 6 * unit }}>
                 <View style={[row, { justifyContent: 'space-between' }]}>
-                  <Words serif size={44} width={520} color={INK.ink}>{variety}</Words>
-                  <Words size={38} width={240} color={INK.ink}>{weigh(grams)}</Words>
+                  <Words serif size={44} width={520} color={INK.ink}>
+                    {variety}
+                  </Words>
+                  <Words size={38} width={240} color={INK.ink}>
+                    {weigh(grams)}
+                  </Words>
                 </View>
-                <View style={{ height: 12 * unit, width: `${(100 * grams!) / top[0]!.grams!}%`, borderRadius: 6 * unit, backgroundColor: fruitColors[fruitColor ?? 'red'] }} />
+                <View
+                  style={{
+                    height: 12 * unit,
+                    width: `${(100 * grams!) / top[0]!.grams!}%`,
+                    borderRadius: 6 * unit,
+                    backgroundColor: fruitColors[fruitColor ?? 'red'],
+                  }}
+                />
               </View>
             </View>
           ))}
@@ -53,8 +80,12 @@ function WrapSheet({ name, wrap }: { name: string; wrap: Wrap }): ReactElement {
         <View style={{ flexDirection: 'row', flexWrap: 'wrap', rowGap: 22 * unit }}>
           {awards.map(({ award, varietyName }) => (
             <View key={award} style={{ width: '50%' }}>
-              <Words size={28} width={450} color={INK.gold}>{AWARD_NAMES[award].toUpperCase()}</Words>
-              <Words serif size={46} width={450} color={INK.cream}>{varietyName}</Words>
+              <Words size={28} width={450} color={INK.gold}>
+                {AWARD_NAMES[award].toUpperCase()}
+              </Words>
+              <Words serif size={46} width={450} color={INK.cream}>
+                {varietyName}
+              </Words>
             </View>
           ))}
         </View>
@@ -64,7 +95,13 @@ function WrapSheet({ name, wrap }: { name: string; wrap: Wrap }): ReactElement {
   );
 }
 
-export function WrapPanel({ season, shareable }: { season: Season; shareable?: boolean }): ReactElement | null {
+export function WrapPanel({
+  season,
+  shareable,
+}: {
+  season: Season;
+  shareable?: boolean;
+}): ReactElement | null {
   const wrap = useLive(seasonWrap, season.id);
   const weigh = useWeigh();
   if (!wrap) return null;
@@ -74,7 +111,13 @@ export function WrapPanel({ season, shareable }: { season: Season; shareable?: b
     ...wrap.awards.map(({ award, varietyName }) => `${AWARD_NAMES[award]}: ${varietyName}`),
   ].join('. ');
   return (
-    <Poster name={`tomato wrap ${season.name}`} summary={summary} height={1920} photoIds={wrap.photoIds} shareable={shareable}>
+    <Poster
+      name={`tomato wrap ${season.name}`}
+      summary={summary}
+      height={1920}
+      photoIds={wrap.photoIds}
+      shareable={shareable}
+    >
       <WrapSheet name={season.name} wrap={wrap} />
     </Poster>
   );

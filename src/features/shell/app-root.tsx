@@ -4,30 +4,34 @@ import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
-import { onDemand } from '@/ui/on-demand';
 import { QuestionHost } from '@/ui/sheet';
 import { SchemeContext } from '@/ui/theme';
 import { palettes, SERIF } from '@/ui/tokens';
 
-import { AfterLaunch } from './after-launch';
+import { Background } from './background';
 import { ErrorScreen } from './error-screen';
+import { loadPreferences, usePreferences } from './preferences';
 import { sceneLayout, STACK_PRESENTATION } from './scene';
-import { openServices, type Services, ServicesContext } from './services';
+import { openServices, type Services, ServicesContext, useSampleShown } from './services';
 import { StandingProvider } from './standing';
 import { createQueryClient } from './use-live';
 import { useScheme } from './use-scheme';
-
-const Background = onDemand(async () => (await import('./background')).Background);
 
 void SplashScreen.preventAutoHideAsync();
 
 function OpenApp({ services }: { services: Services }): ReactElement {
   const [queries] = useState(createQueryClient);
   const scheme = useScheme();
+  const theme = usePreferences((preferences) => preferences.theme);
   useEffect(() => services.journal.subscribe(() => void queries.invalidateQueries()), [services, queries]);
   useEffect(() => void SplashScreen.hideAsync(), []);
+  // A phone's keyboard and pickers follow this.
+  useEffect(
+    () => void (Platform.OS !== 'web' && Appearance.setColorScheme(theme === 'system' ? 'auto' : theme)),
+    [theme],
+  );
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queries}>
@@ -45,9 +49,7 @@ function OpenApp({ services }: { services: Services }): ReactElement {
               <Stack.Screen name="(tabs)" />
               <Stack.Screen name="subscribe" options={{ presentation: STACK_PRESENTATION ?? 'modal' }} />
             </Stack>
-            <AfterLaunch>
-              <Background />
-            </AfterLaunch>
+            {!services.isSample && <Background />}
           </StandingProvider>
           <QuestionHost />
         </SchemeContext>
@@ -56,20 +58,34 @@ function OpenApp({ services }: { services: Services }): ReactElement {
   );
 }
 
-export function AppRoot(): ReactElement | null {
+/** Opens a journal, and closes it again when it is no longer shown. */
+function Opener({ isSample, onRetry }: { isSample: boolean; onRetry: () => void }): ReactElement | null {
   const [opened, setOpened] = useState<{ services?: Services; error?: unknown } | null>(null);
-  const [fontLoaded, fontError] = useFonts({ [SERIF]: Fraunces_600SemiBold });
   useEffect(() => {
-    if (opened) return;
-    openServices().then(
-      (services) => setOpened({ services }),
-      (error: unknown) => setOpened({ error }),
-    );
-  }, [opened]);
+    const opening = openServices(isSample);
+    opening
+      .then(async (services) => {
+        await loadPreferences(services.journal);
+        setOpened({ services });
+      })
+      .catch((error: unknown) => setOpened({ error }));
+    return () => void opening.then(({ journal }) => journal.db.destroy()).catch(() => {});
+  }, [isSample]);
+  if (!opened) return null;
+  return opened.services ? (
+    <OpenApp services={opened.services} />
+  ) : (
+    <ErrorScreen title="The journal didn’t open" error={opened.error} retry={onRetry} />
+  );
+}
 
+export function AppRoot(): ReactElement | null {
+  const isSample = useSampleShown();
+  const [attempt, setAttempt] = useState(0);
+  const [fontLoaded, fontError] = useFonts({ [SERIF]: Fraunces_600SemiBold });
   // A browser swaps the font in when it arrives. A phone would keep the text that it first drew.
-  if (!opened || !(fontLoaded || fontError || Platform.OS === 'web')) return null;
-  if (!opened.services)
-    return <ErrorScreen title="The journal didn’t open" error={opened.error} retry={() => setOpened(null)} />;
-  return <OpenApp services={opened.services} />;
+  if (!(fontLoaded || fontError || Platform.OS === 'web')) return null;
+  return (
+    <Opener key={`${isSample} ${attempt}`} isSample={isSample} onRetry={() => setAttempt(attempt + 1)} />
+  );
 }

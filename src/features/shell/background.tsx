@@ -1,11 +1,25 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { watchForUpdates } from '@/platform/updates';
+import { toast } from '@/ui/toast';
 
 import { BillingRunner } from '../subscription/billing-runner';
 import { SyncRunner } from '../sync/sync-runner';
 import { UploadRunner } from '../uploads/upload-runner';
 
-/** The work that goes on behind every screen. It is loaded after the first screen has been drawn. */
-export function Background(): ReactElement {
+const FIRST_SCREEN_MS = 250;
+
+/** The work that goes on behind every screen. It starts after the first one is drawn, so as not to slow the launch. */
+export function Background(): ReactElement | null {
+  const [launched, setLaunched] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      setLaunched(true);
+      watchForUpdates((apply) => toast('A new version is ready', { label: 'Reload', onPress: apply }));
+    }, FIRST_SCREEN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!launched) return null;
   return (
     <>
       <SyncRunner />

@@ -7,7 +7,15 @@ import { Progress } from '@/ui/progress';
 import type { useJob } from './use-job';
 
 /** A footer that shows its buttons, or in their place the progress of what they started. */
-export function JobBar({ job, label, children }: { job: ReturnType<typeof useJob>; label: string; children: ReactNode }): ReactElement {
+export function JobBar({
+  job,
+  label,
+  children,
+}: {
+  job: ReturnType<typeof useJob>;
+  label: string;
+  children: ReactNode;
+}): ReactElement {
   if (job.progress) {
     return (
       <>

@@ -12,7 +12,10 @@ export function PermissionNotice({ denied }: { denied: Permission }): ReactEleme
   const web = Platform.OS === 'web';
   const where = web ? 'this site’s settings, beside the address' : 'Settings';
   return (
-    <Notice kind="warning" message={`The journal isn’t allowed to ${NEEDS[denied]}. You can allow it in ${where}. Everything else here still works.`}>
+    <Notice
+      kind="warning"
+      message={`The journal isn’t allowed to ${NEEDS[denied]}. You can allow it in ${where}. Everything else here still works.`}
+    >
       {!web && <Button label="Open Settings" onPress={() => void Linking.openSettings()} />}
     </Notice>
   );

@@ -12,6 +12,7 @@ export interface Preferences {
   weightUnit: WeightUnit;
   theme: 'system' | 'light' | 'dark';
   seasonId: string | null;
+  freeYearNoticeSeen?: boolean;
 }
 
 const defaults = (): Preferences => ({

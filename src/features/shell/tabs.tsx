@@ -8,16 +8,14 @@ import { View } from 'react-native';
 
 import { Icon, type IconShape } from '@/ui/icon';
 import { useRoom } from '@/ui/layout';
-import { onDemand } from '@/ui/on-demand';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
+import { OnboardingScreen } from '../onboarding/onboarding-screen';
 import { sceneLayout } from './scene';
 import { useSeason } from './standing';
-
-const Onboarding = onDemand(async () => (await import('../onboarding/onboarding-screen')).OnboardingScreen);
 
 const TABS: Record<string, { label: string; icon: IconShape }> = {
   index: { label: 'Garden', icon: Sprout },
@@ -80,7 +78,7 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactEleme
 
 export function TabsLayout(): ReactElement {
   const { wide } = useRoom();
-  if (!useSeason()) return <Onboarding />;
+  if (!useSeason()) return <OnboardingScreen />;
   return (
     <Tabs
       screenLayout={sceneLayout}

@@ -98,7 +98,8 @@ export function useForm<Values extends object, Saved>(options: FormOptions<Value
   const submit = (): void => void save();
 
   function set(change: Parameters<Form<Values>['set']>[0]): void {
-    const changesTo = (current: Values): Partial<Values> => (typeof change === 'function' ? change(current) : change);
+    const changesTo = (current: Values): Partial<Values> =>
+      typeof change === 'function' ? change(current) : change;
     setValues((current) => ({ ...current, ...changesTo(current) }));
     const changes = changesTo(values);
     if (!refused) return;
@@ -129,6 +130,12 @@ export function useForm<Values extends object, Saved>(options: FormOptions<Value
 }
 
 /** A date that was cleared is stored as null. */
-export function blankAsNull<Values extends object, Name extends keyof Values>(values: Values, ...names: Name[]): Omit<Values, Name> & { [N in keyof Pick<Values, Name>]: string | null } {
-  return { ...values, ...Object.fromEntries(names.filter((name) => values[name] === '').map((name) => [name, null])) } as never;
+export function blankAsNull<Values extends object, Name extends keyof Values>(
+  values: Values,
+  ...names: Name[]
+): Omit<Values, Name> & { [N in keyof Pick<Values, Name>]: string | null } {
+  return {
+    ...values,
+    ...Object.fromEntries(names.filter((name) => values[name] === '').map((name) => [name, null])),
+  } as never;
 }

@@ -29,7 +29,9 @@ export function useJob(): Job {
       state.current = 'running';
       setFailure(null);
       setProgress({ done: 0, total: 0 });
-      void work((done, total) => (state.current === 'cancelled' ? refuse('Cancelled') : setProgress({ done, total })))
+      void work((done, total) =>
+        state.current === 'cancelled' ? refuse('Cancelled') : setProgress({ done, total }),
+      )
         .catch((error: unknown) => state.current === 'cancelled' || setFailure(messageOf(error)))
         .finally(() => {
           state.current = 'idle';

@@ -1,5 +1,29 @@
-import type { ReactElement } from 'react';
+import { useEffect } from 'react';
 
-export function BillingRunner(): ReactElement | null {
+import { recordSubscription } from '@/core/commands/subscription';
+import { Refused } from '@/core/domain/refusal';
+import { openBilling } from '@/platform/billing';
+import { onWakeup } from '@/platform/wakeups';
+
+import { useJournal } from '../shell/services';
+import { useBilling } from './billing-state';
+
+/** Keeps the subscription's date current. A query that fails leaves the date as it was. */
+export function BillingRunner(): null {
+  const journal = useJournal();
+  useEffect(() => {
+    const opening = openBilling(async (subscription) => {
+      const outcome = await journal.run(recordSubscription, subscription);
+      if (!outcome.ok) throw new Refused(outcome.refusal);
+    }).catch(() => null);
+    const refresh = (): void => void opening.then((billing) => billing?.refresh()).catch(() => {});
+    void opening.then((billing) => useBilling.setState({ billing }));
+    refresh();
+    const stop = onWakeup(refresh);
+    return () => {
+      stop();
+      void opening.then((billing) => billing?.close());
+    };
+  }, [journal]);
   return null;
 }

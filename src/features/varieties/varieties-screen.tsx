@@ -28,7 +28,10 @@ export function VarietiesScreen(): ReactElement {
   const varieties = useLive(varietyList);
   const [search, setSearch] = useState('');
   const wanted = foldName(search);
-  const [sorted, sortControl] = useSorted(varieties?.filter(({ nameKey }) => nameKey.includes(wanted)) ?? [], SORTS);
+  const [sorted, sortControl] = useSorted(
+    varieties?.filter(({ nameKey }) => nameKey.includes(wanted)) ?? [],
+    SORTS,
+  );
   const weigh = useWeigh();
   return (
     <TabScreen
@@ -37,7 +40,13 @@ export function VarietiesScreen(): ReactElement {
       footer={
         <Row wrap>
           <Button grow label="Seed box" icon={Bean} onPress={() => router.push('/seeds')} />
-          <Button grow kind="primary" label="Grow again" icon={Repeat} onPress={() => router.push('/grow-again')} />
+          <Button
+            grow
+            kind="primary"
+            label="Grow again"
+            icon={Repeat}
+            onPress={() => router.push('/grow-again')}
+          />
         </Row>
       }
     >
@@ -48,16 +57,33 @@ export function VarietiesScreen(): ReactElement {
           ListHeaderComponent={
             <ListHeader>
               <Row wrap>
-                <Column grow style={{ minWidth: 170 }}><SearchField label="Search varieties" value={search} onChange={setSearch} /></Column>
+                <Column grow style={{ minWidth: 170 }}>
+                  <SearchField label="Search varieties" value={search} onChange={setSearch} />
+                </Column>
                 {sortControl}
               </Row>
             </ListHeader>
           }
-          ListEmptyComponent={search ? <EmptyState title="No variety matches" message="Try part of its name." /> : <EmptyState title="No varieties yet" message="A variety appears here once you add a plant or a seed lot of it." />}
+          ListEmptyComponent={
+            search ? (
+              <EmptyState title="No variety matches" message="Try part of its name." />
+            ) : (
+              <EmptyState
+                title="No varieties yet"
+                message="A variety appears here once you add a plant or a seed lot of it."
+              />
+            )
+          }
           renderItem={({ item: { id, name, fruitColor, seasons, plants, grams } }) => (
             <ListRow
               title={name}
-              detail={seasons === 0 ? 'Not grown yet' : [countOf(seasons, 'season'), plants && countOf(plants, 'plant')].filter(Boolean).join(' · ')}
+              detail={
+                seasons === 0
+                  ? 'Not grown yet'
+                  : [countOf(seasons, 'season'), plants && countOf(plants, 'plant')]
+                      .filter(Boolean)
+                      .join(' · ')
+              }
               value={seasons === 0 ? null : weigh(grams)}
               leading={<TomatoMark color={fruitColor} />}
               onPress={() => router.push(`/variety/${id}`)}

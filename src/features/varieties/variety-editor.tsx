@@ -25,13 +25,31 @@ function VarietyForm({ variety }: { variety: Variety }): ReactElement {
   async function wantsMerge(newName: string): Promise<boolean> {
     const other = await varietyNamed(journal.db, newName);
     if (!other || other.id === id) return false;
-    return confirm({ title: `Merge into ${other.name}?`, message: `You already have ${other.name}. Merged with ${name}, it keeps the plants, harvests, seeds, photos and notes of both.`, confirmLabel: 'Merge them' });
+    return confirm({
+      title: `Merge into ${other.name}?`,
+      message: `You already have ${other.name}. Merged with ${name}, it keeps the plants, harvests, seeds, photos and notes of both.`,
+      confirmLabel: 'Merge them',
+    });
   }
 
   const form = useForm({
-    initial: { name, fruitColor, fruitType, growthHabit, breeder: variety.breeder ?? '', series: variety.series ?? '', catalogDaysToMaturity: String(variety.catalogDaysToMaturity ?? ''), notes: variety.notes ?? '' },
+    initial: {
+      name,
+      fruitColor,
+      fruitType,
+      growthHabit,
+      breeder: variety.breeder ?? '',
+      series: variety.series ?? '',
+      catalogDaysToMaturity: String(variety.catalogDaysToMaturity ?? ''),
+      notes: variety.notes ?? '',
+    },
     save: async (values, { catalogDaysToMaturity: days, ...changed }) =>
-      journal.run(editVariety, { id, ...changed, ...(days !== undefined && { catalogDaysToMaturity: parseDecimal(days) }), merge: await wantsMerge(values.name) }),
+      journal.run(editVariety, {
+        id,
+        ...changed,
+        ...(days !== undefined && { catalogDaysToMaturity: parseDecimal(days) }),
+        merge: await wantsMerge(values.name),
+      }),
     onSaved({ before }) {
       goBack();
       toastWithUndo(journal, 'Variety saved', before);
@@ -40,12 +58,29 @@ function VarietyForm({ variety }: { variety: Variety }): ReactElement {
   return (
     <FormScreen title="Edit variety" form={form} saveLabel="Save variety">
       <TextField label="Name" autoCorrect={false} {...form.field('name')} />
-      <ChoiceField optional label="Fruit colour" options={wordOptions(FRUIT_COLORS).map((option) => ({ ...option, leading: <TomatoMark color={option.value} size={20} /> }))} {...form.field('fruitColor')} />
+      <ChoiceField
+        optional
+        label="Fruit colour"
+        options={wordOptions(FRUIT_COLORS).map((option) => ({
+          ...option,
+          leading: <TomatoMark color={option.value} size={20} />,
+        }))}
+        {...form.field('fruitColor')}
+      />
       <ChoiceField optional label="Type" options={wordOptions(FRUIT_TYPES)} {...form.field('fruitType')} />
-      <ChoiceField optional label="Growth habit" options={wordOptions(GROWTH_HABITS)} {...form.field('growthHabit')} />
+      <ChoiceField
+        optional
+        label="Growth habit"
+        options={wordOptions(GROWTH_HABITS)}
+        {...form.field('growthHabit')}
+      />
       <TextField label="Breeder" {...form.field('breeder')} />
       <TextField label="Series" {...form.field('series')} />
-      <TextField label="Days to maturity in the catalogue" inputMode="numeric" {...form.field('catalogDaysToMaturity')} />
+      <TextField
+        label="Days to maturity in the catalogue"
+        inputMode="numeric"
+        {...form.field('catalogDaysToMaturity')}
+      />
       <TextField multiline label="Notes" {...form.field('notes')} />
     </FormScreen>
   );

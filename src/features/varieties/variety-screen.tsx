@@ -39,7 +39,12 @@ function VarietyDetail({ variety }: { variety: Variety }): ReactElement {
   const unit = useWeightUnit();
   const edit = useEdit();
   const traits = [variety.fruitColor, variety.fruitType, variety.growthHabit].filter(Boolean).join(', ');
-  const facts = [capitalised(traits), breeder && `Breeder: ${breeder}`, series && `Series: ${series}`, catalogDays && `The catalogue says ${countOf(catalogDays, 'day')} to maturity`].filter(Boolean);
+  const facts = [
+    capitalised(traits),
+    breeder && `Breeder: ${breeder}`,
+    series && `Series: ${series}`,
+    catalogDays && `The catalogue says ${countOf(catalogDays, 'day')} to maturity`,
+  ].filter(Boolean);
 
   return (
     <Screen
@@ -47,7 +52,11 @@ function VarietyDetail({ variety }: { variety: Variety }): ReactElement {
       subtitle={lifetime ? `Grown in ${countOf(lifetime.seasons, 'season')}` : null}
       actions={
         <>
-          <IconButton label="Edit variety" icon={Pencil} onPress={() => edit(() => router.push(`/variety/${id}/edit`))} />
+          <IconButton
+            label="Edit variety"
+            icon={Pencil}
+            onPress={() => edit(() => router.push(`/variety/${id}/edit`))}
+          />
           <DeleteButton what="variety" command={deleteVariety} id={id} />
         </>
       }
@@ -55,24 +64,67 @@ function VarietyDetail({ variety }: { variety: Variety }): ReactElement {
       <Column gap="md">
         <Row gap="md">
           <TomatoMark color={variety.fruitColor} size={64} />
-          <Text tone="muted">{facts.join('\n') || 'Add its colour, type and breeder with the pencil above.'}</Text>
+          <Text tone="muted">
+            {facts.join('\n') || 'Add its colour, type and breeder with the pencil above.'}
+          </Text>
         </Row>
-        {lifetime && <Stats stats={[{ label: 'Lifetime weight', value: weight.text(lifetime) }, { label: 'Average days to maturity', value: maturity.text(lifetime) }]} />}
+        {lifetime && (
+          <Stats
+            stats={[
+              { label: 'Lifetime weight', value: weight.text(lifetime) },
+              { label: 'Average days to maturity', value: maturity.text(lifetime) },
+            ]}
+          />
+        )}
         {variety.notes && <Text selectable>{variety.notes}</Text>}
       </Column>
       <VerdictCard varietyId={id} name={name} />
       {seasons.length > 0 && (
         <Section title="By season">
-          {seasons.length > 1 && <WeightBars title="Weight per plant" across="Season" unit={unit} bars={seasons.map((season) => ({ label: season.name.slice(0, 9), grams: season.gramsPerPlant }))} />}
-          <SomeRows items={[...seasons].reverse()} render={(season) => <FigureRow key={season.seasonId} item={season} figures={[plants, weight, perPlant, fruit, averageFruit, maturity]} onPress={() => router.push(`/season/${season.seasonId}`)} />} />
+          {seasons.length > 1 && (
+            <WeightBars
+              title="Weight per plant"
+              across="Season"
+              unit={unit}
+              bars={seasons.map((season) => ({
+                label: season.name.slice(0, 9),
+                grams: season.gramsPerPlant,
+              }))}
+            />
+          )}
+          <SomeRows
+            items={[...seasons].reverse()}
+            render={(season) => (
+              <FigureRow
+                key={season.seasonId}
+                item={season}
+                figures={[plants, weight, perPlant, fruit, averageFruit, maturity]}
+                onPress={() => router.push(`/season/${season.seasonId}`)}
+              />
+            )}
+          />
         </Section>
       )}
-      <Section title="Seed inventory" action={<Button kind="quiet" label="Add seed lot" onPress={() => edit(() => router.push(`/seed-lot?varietyId=${id}`))} />}>
+      <Section
+        title="Seed inventory"
+        action={
+          <Button
+            kind="quiet"
+            label="Add seed lot"
+            onPress={() => edit(() => router.push(`/seed-lot?varietyId=${id}`))}
+          />
+        }
+      >
         {lots?.length === 0 && <Text tone="muted">No seed of this variety is recorded.</Text>}
         <SomeRows items={lots ?? []} render={(lot) => <SeedLotRow key={lot.id} lot={lot} ofVariety />} />
       </Section>
-      <Section title="Photos" action={<Button kind="quiet" label="Gallery" onPress={() => openGallery(owner)} />}>
-        {photos?.length === 0 && <Text tone="muted">Photos of its plants gather here, and the gallery takes its own.</Text>}
+      <Section
+        title="Photos"
+        action={<Button kind="quiet" label="Gallery" onPress={() => openGallery(owner)} />}
+      >
+        {photos?.length === 0 && (
+          <Text tone="muted">Photos of its plants gather here, and the gallery takes its own.</Text>
+        )}
         <PhotoStrip photos={photos ?? []} owner={owner} />
       </Section>
     </Screen>

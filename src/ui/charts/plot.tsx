@@ -15,7 +15,10 @@ export type Scale = ScaleLinear<number, number>;
 const HEIGHT = 200;
 const MARGIN = { top: 16, right: 18, bottom: 24, left: 40 };
 
-export const AXIS_FONT = { fontSize: 12, fontFamily: Platform.OS === 'web' ? 'system-ui, sans-serif' : undefined };
+export const AXIS_FONT = {
+  fontSize: 12,
+  fontFamily: Platform.OS === 'web' ? 'system-ui, sans-serif' : undefined,
+};
 
 /** The unit that keeps an axis of weights in short numbers. */
 export function axisUnit(mostGrams: number, unit: WeightUnit): { symbol: string; grams: number } {
@@ -45,21 +48,47 @@ export function Plot({ summary, x, y, children }: PlotProps): ReactElement {
   const up = scaleLinear(y.domain, [HEIGHT - MARGIN.bottom, MARGIN.top]).nice(4);
   const xTicks = across.ticks(Math.floor(width / 80)).filter((tick) => !x.label || Number.isInteger(tick));
   return (
-    <View accessible role="img" aria-label={summary} onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}>
-      <Text variant="small" tone="muted">{y.title}</Text>
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+    >
+      <Text variant="small" tone="muted">
+        {y.title}
+      </Text>
       <Svg width="100%" height={HEIGHT}>
         {up.ticks(4).map((tick, index) => (
           <G key={tick}>
-            <Line x1={MARGIN.left} x2={width - MARGIN.right} y1={up(tick)} y2={up(tick)} stroke={index === 0 ? colors.outline : colors.rule} />
-            <SvgText {...AXIS_FONT} x={MARGIN.left - 6} y={up(tick) + 4} textAnchor="end" fill={colors.muted}>{formatNumber(tick, 2)}</SvgText>
+            <Line
+              x1={MARGIN.left}
+              x2={width - MARGIN.right}
+              y1={up(tick)}
+              y2={up(tick)}
+              stroke={index === 0 ? colors.outline : colors.rule}
+            />
+            <SvgText {...AXIS_FONT} x={MARGIN.left - 6} y={up(tick) + 4} textAnchor="end" fill={colors.muted}>
+              {formatNumber(tick, 2)}
+            </SvgText>
           </G>
         ))}
         {xTicks.map((tick) => (
-          <SvgText key={tick} {...AXIS_FONT} x={across(tick)} y={HEIGHT - 6} textAnchor="middle" fill={colors.muted}>{x.label?.(tick) ?? formatNumber(tick, 2)}</SvgText>
+          <SvgText
+            key={tick}
+            {...AXIS_FONT}
+            x={across(tick)}
+            y={HEIGHT - 6}
+            textAnchor="middle"
+            fill={colors.muted}
+          >
+            {x.label?.(tick) ?? formatNumber(tick, 2)}
+          </SvgText>
         ))}
         {children(across, up)}
       </Svg>
-      <Text variant="small" tone="muted" align="right">{x.title}</Text>
+      <Text variant="small" tone="muted" align="right">
+        {x.title}
+      </Text>
     </View>
   );
 }

@@ -20,10 +20,24 @@ export function WeightBars({ title, across, bars, unit }: WeightBarsProps): Reac
   const axis = axisUnit(most, unit);
   const summary = `${title}. ${bars.map(({ label, grams }) => `${label}: ${formatWeight(grams, unit)}`).join('; ')}`;
   return (
-    <Plot summary={summary} x={{ title: across, domain: [-0.6, bars.length - 0.4], label: (index) => bars[index]?.label ?? '' }} y={{ title: `${title} (${axis.symbol})`, domain: [0, most / axis.grams] }}>
+    <Plot
+      summary={summary}
+      x={{ title: across, domain: [-0.6, bars.length - 0.4], label: (index) => bars[index]?.label ?? '' }}
+      y={{ title: `${title} (${axis.symbol})`, domain: [0, most / axis.grams] }}
+    >
       {(x, y) => {
         const width = Math.min(48, 0.72 * (x(1) - x(0)));
-        return <Path fill={tomato} d={bars.map(({ grams }, index) => `M${x(index) - width / 2} ${y(0)}V${y((grams ?? 0) / axis.grams)}h${width}V${y(0)}Z`).join('')} />;
+        return (
+          <Path
+            fill={tomato}
+            d={bars
+              .map(
+                ({ grams }, index) =>
+                  `M${x(index) - width / 2} ${y(0)}V${y((grams ?? 0) / axis.grams)}h${width}V${y(0)}Z`,
+              )
+              .join('')}
+          />
+        );
       }}
     </Plot>
   );

@@ -25,7 +25,10 @@ function Player({ clip, uri }: { clip: NewMedia; uri: string }): ReactElement {
 
   async function offerFile(): Promise<void> {
     const bytes = await files.read(mediaFileName(clip));
-    if (bytes) await shareFile(`recording-${clip.date}.${clip.format}`, MEDIA_TYPES[clip.format], (write) => write(bytes));
+    if (bytes)
+      await shareFile(`recording-${clip.date}.${clip.format}`, MEDIA_TYPES[clip.format], (write) =>
+        write(bytes),
+      );
   }
   async function play(): Promise<void> {
     if (didJustFinish || currentTime * 1000 >= length - 200) await player.seekTo(0);
@@ -35,15 +38,27 @@ function Player({ clip, uri }: { clip: NewMedia; uri: string }): ReactElement {
   if (error) {
     return (
       <Notice kind="warning" message="This device can’t play the recording’s format. Another app may.">
-        <Button label="Get the file" onPress={() => void offerFile().catch(reportFailure('The file could not be shared'))} />
+        <Button
+          label="Get the file"
+          onPress={() => void offerFile().catch(reportFailure('The file could not be shared'))}
+        />
       </Notice>
     );
   }
   return (
     <Row gap="md">
-      <IconButton washed label={playing ? 'Pause recording' : 'Play recording'} icon={playing ? Pause : Play} onPress={() => (playing ? player.pause() : void play())} />
+      <IconButton
+        washed
+        label={playing ? 'Pause recording' : 'Play recording'}
+        icon={playing ? Pause : Play}
+        onPress={() => (playing ? player.pause() : void play())}
+      />
       <Column grow>
-        <Progress label={`${clockTime(currentTime * 1000)} of ${clockTime(length)}`} done={currentTime * 1000} total={length} />
+        <Progress
+          label={`${clockTime(currentTime * 1000)} of ${clockTime(length)}`}
+          done={currentTime * 1000}
+          total={length}
+        />
       </Column>
     </Row>
   );

@@ -1,4 +1,10 @@
-import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder, useAudioRecorderState } from 'expo-audio';
+import {
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  useAudioRecorder,
+  useAudioRecorderState,
+} from 'expo-audio';
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
@@ -18,7 +24,14 @@ import { useServices } from '../../shell/services';
 import { clockTime } from '../clock-time';
 
 // 16 kHz mono is what dictation reads, and is plenty for speech.
-const SPEECH = { ...RecordingPresets.HIGH_QUALITY!, sampleRate: 16_000, numberOfChannels: 1, bitRate: 32_000, isMeteringEnabled: true, web: { mimeType: 'audio/mp4;codecs=mp4a.40.2', bitsPerSecond: 32_000 } };
+const SPEECH = {
+  ...RecordingPresets.HIGH_QUALITY!,
+  sampleRate: 16_000,
+  numberOfChannels: 1,
+  bitRate: 32_000,
+  isMeteringEnabled: true,
+  web: { mimeType: 'audio/mp4;codecs=mp4a.40.2', bitsPerSecond: 32_000 },
+};
 const LONGEST_MS = 30 * 60_000;
 const QUIETEST_DB = -60;
 
@@ -60,7 +73,13 @@ export function ClipRecorder({ onRecording, onClip }: ClipRecorderProps): ReactE
     await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
     if (!recorder.uri) throw new Error('nothing was recorded');
     const { bytes, format } = await readClip(recorder.uri);
-    const clip = await storeMedia(files, sha256, bytes, { id: journal.newId(), kind: 'audio', format, date: journal.today(), durationMs });
+    const clip = await storeMedia(files, sha256, bytes, {
+      id: journal.newId(),
+      kind: 'audio',
+      format,
+      date: journal.today(),
+      durationMs,
+    });
     onRecording(false);
     onClip(clip);
   }
@@ -71,7 +90,10 @@ export function ClipRecorder({ onRecording, onClip }: ClipRecorderProps): ReactE
   useEffect(() => {
     if (!recording) return;
     const timer = setTimeout(finish, LONGEST_MS);
-    const leaving = AppState.addEventListener('change', (state) => state === 'background' && Platform.OS !== 'web' && finish());
+    const leaving = AppState.addEventListener(
+      'change',
+      (state) => state === 'background' && Platform.OS !== 'web' && finish(),
+    );
     return () => {
       clearTimeout(timer);
       leaving.remove();
@@ -80,8 +102,20 @@ export function ClipRecorder({ onRecording, onClip }: ClipRecorderProps): ReactE
 
   return (
     <Column gap="sm">
-      {recording && <Progress label={`Recording, ${clockTime(durationMillis)}`} done={Math.max(0, metering - QUIETEST_DB)} total={-QUIETEST_DB} />}
-      <Button kind={recording ? 'danger' : 'secondary'} label={recording ? 'Stop recording' : 'Record your voice'} icon={recording ? Square : Mic} disabled={stage === 'busy'} onPress={() => attempt(recording ? stop : start)} />
+      {recording && (
+        <Progress
+          label={`Recording, ${clockTime(durationMillis)}`}
+          done={Math.max(0, metering - QUIETEST_DB)}
+          total={-QUIETEST_DB}
+        />
+      )}
+      <Button
+        kind={recording ? 'danger' : 'secondary'}
+        label={recording ? 'Stop recording' : 'Record your voice'}
+        icon={recording ? Square : Mic}
+        disabled={stage === 'busy'}
+        onPress={() => attempt(recording ? stop : start)}
+      />
       {stage === 'denied' && <PermissionNotice denied="microphone" />}
       {fault && <Notice kind="error" message={fault} />}
     </Column>

@@ -1,0 +1,18 @@
+import { spawnSync } from 'node:child_process';
+
+import { condaInstall, fail, findProgram } from './programs.mjs';
+
+const missing = (name: string): never =>
+  fail(`${name} is missing. Install it, or install micromamba, which will then fetch it.`);
+
+/** One with --allow-origin, which Debian 12's lacks. */
+export function rclone(): string {
+  const present = findProgram('rclone');
+  const allowsBrowsers =
+    present && spawnSync(present, ['serve', 'webdav', '--help']).stdout.includes('--allow-origin');
+  return allowsBrowsers ? present : (condaInstall('rclone', 'rclone') ?? missing('rclone 1.64 or later'));
+}
+
+export function seaweed(): string {
+  return findProgram('weed') ?? condaInstall('seaweedfs', 'weed') ?? missing('SeaweedFS');
+}

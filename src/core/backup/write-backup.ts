@@ -1,0 +1,57 @@
+import type { MediaFiles } from '../media/files';
+import type { Sha256 } from '../media/store-media';
+import type { Journal } from '../store/journal';
+import { allRows } from '../store/records';
+import { ABOUT, APP, CONTENTS, type DescribedFile, fileOf, FORMAT } from './format';
+import { tarEnd, tarEntry } from './tar';
+
+export interface BackupParts {
+  journal: Journal;
+  files: MediaFiles;
+  sha256: Sha256;
+  /** May throw, to cancel. */
+  onProgress?: (done: number, total: number) => void;
+}
+
+/** What is on a server belongs to a cloud account, and a backup may be restored under another. */
+const LEFT_OUT = ['receipt', 'uploadPolicy'];
+
+const json = (value: unknown): Uint8Array<ArrayBuffer> => new TextEncoder().encode(JSON.stringify(value));
+
+/** Holds one page of records or one file at a time. Returns how many photos and clips were not on this device. */
+export async function writeBackup(
+  { journal, files, sha256, onProgress }: BackupParts,
+  write: (bytes: Uint8Array<ArrayBuffer>) => Promise<void>,
+): Promise<{ missing: number }> {
+  const contents = { records: {} as Record<string, string>, media: [] as string[] };
+  const described: (DescribedFile & { shown: boolean })[] = [];
+  await write(tarEntry(ABOUT, json({ app: APP, format: FORMAT, createdAt: journal.now() })));
+  // In one transaction, so that no sync changes the rows between two pages.
+  await journal.db.transaction().execute(async (db) => {
+    for await (const page of allRows(db)) {
+      const name = `records/${Object.keys(contents.records).length + 1}.json`;
+      const bytes = json(
+        page.filter(({ table }) => !LEFT_OUT.includes(table)).map(({ hidden: _local, ...row }) => row),
+      );
+      contents.records[name] = await sha256(bytes);
+      await write(tarEntry(name, bytes));
+      for (const row of page) {
+        const file = fileOf(row);
+        if (file) described.push({ ...file, shown: !row.hidden });
+      }
+    }
+  });
+  let missing = 0;
+  for (const [done, file] of described.entries()) {
+    onProgress?.(done, described.length);
+    const bytes = await files.read(file.name);
+    // One file that has rotted must not make the whole backup unusable.
+    if (bytes && (await sha256(bytes)) === file.sha256) {
+      await write(tarEntry(file.path, bytes));
+      contents.media.push(file.path);
+    } else if (file.shown) missing++;
+  }
+  await write(tarEntry(CONTENTS, json(contents)));
+  await write(tarEnd());
+  return { missing };
+}

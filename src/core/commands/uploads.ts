@@ -1,0 +1,34 @@
+import { defineCommand } from '../store/command';
+
+export const recordUpload = defineCommand({
+  access: 'exempt',
+  async run(tx, receipt: { mediaId: string; remoteKey: string }) {
+    await tx.create('receipt', { id: `receipt:${receipt.mediaId}`, ...receipt });
+    await tx.db.deleteFrom('upload').where('mediaId', '=', receipt.mediaId).execute();
+  },
+});
+
+/** Notes that a file, or without an id every file, is no longer on the server. */
+export const forgetUploads = defineCommand({
+  access: 'exempt',
+  async run(tx, mediaId: string | undefined) {
+    const receipts = await tx.db
+      .selectFrom('receipt')
+      .selectAll()
+      .$if(mediaId !== undefined, (query) => query.where('mediaId', '=', mediaId!))
+      .execute();
+    await tx.put(
+      receipts.map(({ id, updatedAt: _stamp, ...payload }) => ({
+        table: 'receipt',
+        id,
+        deleted: true,
+        payload,
+      })),
+    );
+  },
+});
+
+export const setUploadsStopped = defineCommand({
+  access: 'exempt',
+  run: (tx, stopped: boolean) => tx.create('uploadPolicy', { id: 'uploadPolicy', stopped }),
+});

@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+
+import { writeBackup } from '@/core/backup/write-backup';
+import { countOf } from '@/core/domain/numbers';
+import { noteBackupTime } from '@/core/queries/backup-times';
+import { sha256 } from '@/platform/sha256';
+import { shareFile } from '@/platform/share';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { JobBar } from '../shell/job-bar';
+import { useServices } from '../shell/services';
+import { type OnProgress, useJob } from '../shell/use-job';
+
+export function BackupScreen(): ReactElement {
+  const { journal, files } = useServices();
+  const job = useJob();
+  const [missing, setMissing] = useState<number | null>(null);
+
+  async function make(onProgress: OnProgress): Promise<void> {
+    await shareFile(`tomato-journal-backup-${journal.today()}.tar`, 'application/x-tar', async (write) =>
+      setMissing((await writeBackup({ journal, files, sha256, onProgress }, write)).missing),
+    );
+    await journal.transact((db) => noteBackupTime(db, { madeAt: journal.now() }));
+  }
+
+  return (
+    <Screen
+      title="Backup"
+      footer={
+        <JobBar job={job} label="Writing the backup">
+          <Button kind="primary" label="Make a backup" onPress={() => job.start(make)} />
+        </JobBar>
+      }
+    >
+      <Text>
+        One file with every record, recipe, photo and recording. It restores on a phone or in a browser. It
+        holds no passwords and is not encrypted, so keep it somewhere of your own, away from this device.
+      </Text>
+      {missing === 0 && <Notice message="The backup holds everything in your journal." />}
+      {Boolean(missing) && (
+        <Notice
+          kind="warning"
+          message={`Left out, because they are not on this device: ${countOf(missing ?? 0, 'photo or recording', 'photos or recordings')}. Make a backup on the device that has them too.`}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { formatNumber } from '@/core/domain/numbers';
+import { WEIGHT_UNITS } from '@/core/domain/weight';
+import { storageUsed } from '@/core/queries/media';
+import { appVersion } from '@/platform/owner';
+import { ChoiceField, wordOptions } from '@/ui/choice';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+
+import { BackupRow } from '../backup/backup-row';
+import { SampleNotice } from '../onboarding/sample-notice';
+import { setPreferences, usePreferences } from '../shell/preferences';
+import { useServices } from '../shell/services';
+import { useLive } from '../shell/use-live';
+import { useSubscriptionStatus } from '../subscription/subscribe-screen';
+import { SyncRow } from '../sync/sync-row';
+import { UploadsRow } from '../uploads/uploads-row';
+
+const megabytes = (bytes: number): string => `${formatNumber(bytes / 1e6, 1)} MB`;
+
+export function SettingsScreen(): ReactElement {
+  const { journal, isSample } = useServices();
+  const { weightUnit, theme } = usePreferences();
+  const { status } = useSubscriptionStatus();
+  const used = useLive(storageUsed);
+  const link = (title: string, path: string, detail?: string): ReactElement => (
+    <ListRow title={title} detail={detail} onPress={() => router.push(path)} />
+  );
+  return (
+    <Screen title="Settings">
+      <SampleNotice />
+      <ChoiceField
+        label="Weight unit"
+        options={WEIGHT_UNITS.map((value) => ({ value, label: value }))}
+        value={weightUnit}
+        onChange={(unit) => setPreferences(journal, { weightUnit: unit })}
+      />
+      <ChoiceField
+        label="Theme"
+        options={wordOptions(['system', 'light', 'dark'] as const)}
+        value={theme}
+        onChange={(chosen) => setPreferences(journal, { theme: chosen })}
+      />
+      <Section title="Your journal">
+        <Column>
+          {!isSample && (
+            <>
+              {link('Subscription', '/subscribe', status)}
+              <SyncRow />
+              <UploadsRow />
+              <BackupRow />
+              {link('Restore a backup', '/restore')}
+              {link('Import a spreadsheet', '/import')}
+            </>
+          )}
+          {link('Export spreadsheets', '/export')}
+          {link('Recently deleted', '/deleted')}
+          {link('What is stored where', '/privacy')}
+        </Column>
+      </Section>
+      {used && (
+        <Section title="Storage used">
+          <Text>{`Records ${megabytes(used.records)} · Photos ${megabytes(used.photos)} · Audio ${megabytes(used.audio)}`}</Text>
+        </Section>
+      )}
+      <Section title="Accessibility">
+        <Text>
+          Text follows your device’s or browser’s text size. Every control has a name for screen readers, and
+          every chart reads out its figures. Plants can be reordered with arrows as well as by dragging, and
+          the picking round works from a keyboard.
+        </Text>
+      </Section>
+      <Text variant="caption" tone="muted">
+        Tomato Garden Journal {appVersion}
+      </Text>
+    </Screen>
+  );
+}
