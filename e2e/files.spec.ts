@@ -41,6 +41,7 @@ test('a real grower’s two seasons come in through the screens, with every figu
     await tap(page, 'Highlights');
     await expect(button(page, `Accept ${mostProlific} as Most Prolific`)).toBeVisible();
     await tap(page, 'Back');
+    await tap(page, /^Show \d+ more/);
     await tap(page, /^Big Beef, /);
     await expect(
       button(page, new RegExp(`^${year}, .*Days to maturity: ${varieties['Big Beef'].daysToMaturity} days`)),
