@@ -29,6 +29,7 @@ function phone(platform, other) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     testPathIgnorePatterns: [`\\.${other}\\.test\\.tsx$`],
+    transform: { '\\.mjs$': 'babel-jest' },
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: {
       ...shared.moduleNameMapper,

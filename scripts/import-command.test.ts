@@ -122,6 +122,28 @@ test.each([
     'dates across, under a title',
     'Tomatoes 2026 in g\nVariety,Jul 20,Aug 3,Total\nRoma,500,,500\nSungold,0,1250,1250\n,500,1250,1750',
   ],
+  ['serial dates across', 'Variety (g),46223,46237\nRoma,500,\nSungold,,1250'],
+  ['mixed line ends', 'Date,Variety,g\r\n2026-07-20,Roma,"500"\r\n\r2026-08-03,Sungold,1250\n'],
+  [
+    'crops of every kind under “Item”',
+    'Date,Item,g\n2026-07-20,Roma tomatoes,500\n2026-07-20,Kale,9\n2026-07-20,Sorrel,9\n2026-07-20,Lovage,9\n2026-08-03,Tomato (Sungold),1250',
+  ],
+  [
+    'crops on lines of their own',
+    'Variety (g),2026-07-20,2026-08-03\nTomatoes,,\nRoma,500,\nSungold,,1250\nPeppers,,\nBell,5,5',
+  ],
+  [
+    'a crop named once',
+    'Crop,Variety (g),2026-07-20,2026-08-03\nTomatoes,Roma,500,\n,Sungold,,1250\nPeppers,Bell,5,5\n,Poblano,1,1',
+  ],
+  [
+    'a header of two rows',
+    'Week,Date,Roma,,Sungold,\n,,kg,g,kg,g\n1,2026-07-20,,500,,\n3,2026-08-03,,,1,250',
+  ],
+  [
+    'varieties named like dates and places',
+    'Date,Roma (g),4th of July (g),Garden Peach (g),Sungold (g)\n2026-07-20,500,,,\n2026-08-03,,,,1250',
+  ],
 ])('reads %s', async (_shape, text) => {
   expect(await run(text)).toMatchObject({
     seasons: [
@@ -144,6 +166,12 @@ test.each([
   ['kind', 'Date,Variety,Bed,Qty\n2026-05-20,Roma,North,4'],
 ])('asks for --%s when the file can’t tell', async (option, text) => {
   expect(await run(text)).toEqual({ code: 2, output: expect.stringContaining(`--${option}`) });
+});
+
+test('among crops, a row that names none is listed', async () => {
+  expect((await run('Date,Crop,g\n2026-07-20,Tomato,5\n2026-07-20,,9')).skipped).toEqual([
+    { row: 3, reason: 'It names no crop' },
+  ]);
 });
 
 test('a longer, corrected file counts nothing twice, and two equal rows are two harvests', async () => {

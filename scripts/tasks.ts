@@ -21,7 +21,9 @@ function types(): void {
   exec('tsc', []);
 }
 
-function jest(args: string[] = []): void {
+async function jest(args: string[] = []): Promise<void> {
+  // The phone tests upload to the real server.
+  await build();
   exec('jest', args, { env: { RCLONE: rclone(), WEED: seaweed() } });
 }
 

@@ -1,2 +1,2 @@
 /** The server that hosts the web app is its media backend too. */
-export const mediaAddress: string | undefined = location.origin;
+export const mediaAddress = (): string | undefined => location.origin;

@@ -115,7 +115,7 @@ export function FigureRow<Item extends { name: string }>({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable label={label} onPress={onPress}>
+        <Touchable readsAsShown label={label} onPress={onPress}>
           {content}
         </Touchable>
       ) : (

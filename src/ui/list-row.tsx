@@ -102,6 +102,7 @@ export function ListRow({
     <View style={styles.ruled}>
       {onPress ? (
         <Touchable
+          readsAsShown
           label={[title, detail, value, valueDetail].filter(Boolean).join(', ')}
           onPress={onPress}
           onLongPress={onLongPress}
@@ -130,6 +131,7 @@ export function CheckRow({
   const styles = useStyles();
   return (
     <Touchable
+      readsAsShown
       role={role}
       aria-checked={value}
       label={hint ? `${label}, ${hint}` : label}

@@ -2,13 +2,14 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { haptics } from '@/platform/haptics';
 
+import { announce } from './announce';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
@@ -56,9 +57,7 @@ export function ReorderList({ items, onMove }: ReorderListProps): ReactElement {
     if (from === to) return;
     haptics.tick();
     if (!(await onMove(from, to))) return setRefusals((count) => count + 1);
-    AccessibilityInfo.announceForAccessibility(
-      `Moved ${items[from]?.title} ${to < from ? 'above' : 'below'} ${items[to]?.title}`,
-    );
+    announce(`Moved ${items[from]?.title} ${to < from ? 'above' : 'below'} ${items[to]?.title}`);
   }
 
   function renderItem({ item, index }: { item: ReorderItem; index: number }): ReactElement {

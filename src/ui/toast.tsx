@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { create } from 'zustand';
 
+import { announce } from './announce';
 import { IconButton } from './button';
 import { Text } from './text';
 import { themedStyles } from './theme';
@@ -29,7 +30,7 @@ export function toast(message: string, action?: Toast['action']): void {
   clearTimeout(timer);
   timer = setTimeout(dismissToast, action ? SHOWN_MS.withAction : SHOWN_MS.plain);
   useToast.setState({ toast: { message, action } });
-  AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,11 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import { TARGET } from './tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader says. It starts with the words that are on the control. */
   label: string;
+  /** For a row whose label only repeats its words. A browser then reads the words themselves. */
+  readsAsShown?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -17,11 +27,19 @@ const styles = StyleSheet.create({
 });
 
 /** What every tappable thing is made of: labelled, big enough for a thumb, and visibly pressed. */
-export function Touchable({ label, style, ...props }: TouchableProps): ReactElement {
+export function Touchable({ label, readsAsShown, style, ...props }: TouchableProps): ReactElement {
+  const web = Platform.OS === 'web';
+  // react-native-web presses only a button on Space, though a checkbox, a radio and a tab answer to it too.
+  const onKeyDown = (event: GestureResponderEvent & { key: string }): void => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    props.onPress?.(event);
+  };
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={web && readsAsShown ? undefined : label}
+      {...(web && props.role && ({ onKeyDown } as object))}
       {...props}
       style={({ pressed }) => [
         styles.target,

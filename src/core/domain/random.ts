@@ -21,7 +21,7 @@ export function seededRandom(seed: number): Random {
   return {
     next: () => int(0, 2 ** 30 - 1) / 2 ** 30,
     int,
-    pick: (items) => items[int(0, items.length - 1)]!,
+    pick: (items) => items[int(0, Math.max(0, items.length - 1))]!,
     uuid: () => `${hex(4)}${hex(4)}-${hex(4)}-4${hex(3)}-8${hex(3)}-${hex(6)}${hex(6)}`,
   };
 }

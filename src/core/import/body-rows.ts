@@ -3,7 +3,7 @@ import type { Column } from './columns';
 import type { Table } from './find-header';
 import { amountsOf, valueOf } from './number-cells';
 import type { Cell, Grid } from './types';
-import { isTotalLabel } from './vocabulary';
+import { isTotalLabel, namesCrop } from './vocabulary';
 
 /** A cell's first number, read well enough to compare with a sum. */
 export const plain = (cell: Cell | undefined): number => {
@@ -11,8 +11,11 @@ export const plain = (cell: Cell | undefined): number => {
   return amount ? valueOf(amount, undefined) : 0;
 };
 
+/** A row's number and cells, and the crop that a line of its own above it names. */
+export type BodyRow = [row: number, cells: Cell[], section?: string];
+
 /** The rows below the header, less empty ones, titles, comments, repeated headers and totals. */
-export function* bodyRows(grid: Grid, table: Table, columns: readonly Column[]): Generator<[number, Cell[]]> {
+export function* bodyRows(grid: Grid, table: Table, columns: readonly Column[]): Generator<BodyRow> {
   const headerWords = (grid[table.headerRow] ?? []).map(textOf).join('|').toLowerCase();
   const labelColumns = columns.filter(
     ({ role, index }) =>
@@ -27,11 +30,13 @@ export function* bodyRows(grid: Grid, table: Table, columns: readonly Column[]):
   const numberIn = once(plain);
   const sums = figureColumns.map(() => ({ all: 0, sinceTotal: 0 }));
   let counted = 0;
+  let section: string | undefined;
 
   for (let row = table.firstRow; row < grid.length; row++) {
     const cells = grid[row]!;
     const filled = cells.filter((cell) => !isBlank(cell));
-    if (filled.length === 0 || /^(?:#|\/\/)(?![a-z]+[!?]|\d)/i.test(textOf(cells[0]))) continue;
+    if (filled.length === 1 && namesCrop(filled[0])) section = textOf(filled[0]);
+    if (filled.length === 0 || /^(?:#|\/\/|```)(?![a-z]+[!?]| ?\d)/i.test(textOf(cells[0]))) continue;
     if (
       filled.length === 1 &&
       columns.length > 1 &&
@@ -71,6 +76,6 @@ export function* bodyRows(grid: Grid, table: Table, columns: readonly Column[]):
       sums[at]!.all += value;
       sums[at]!.sinceTotal += value;
     });
-    yield [row + 1, cells];
+    yield [row + 1, cells, section];
   }
 }

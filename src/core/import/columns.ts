@@ -1,9 +1,9 @@
 import { textOf, wordsOf } from './cells';
 import { writtenDate } from './date-cells';
-import { columnContent, type Content, type Table } from './find-header';
+import { columnContent, type Content, isSerialDate, type Table } from './find-header';
 import { amountsOf, unitOfWord, unitsIn } from './number-cells';
 import type { Answers, Cell, Kind, Role, Unit } from './types';
-import { isCrop, isTomato, isTotalLabel, nameInHeader, roleOfHeader } from './vocabulary';
+import { isTomato, isTotalLabel, nameInHeader, namesCrop, roleOfHeader } from './vocabulary';
 
 export interface Column {
   index: number;
@@ -62,21 +62,22 @@ export function readColumns(table: Table, answers: Answers): Column[] {
   for (const column of open.filter(({ content }) => content === 'text')) {
     const distinct = [...new Set(column.sample)];
     if (!column.role && distinct.every((cell) => unitOfWord(wordsOf(cell)))) column.role = 'unit';
-    const listsCrops = distinct.some(isTomato) && distinct.filter(isCrop).length * 2 > distinct.length;
+    const listsCrops =
+      distinct.some(isTomato) &&
+      (distinct.every(isTomato) || distinct.some((cell) => namesCrop(cell) && !isTomato(cell)));
     if (listsCrops && !has('crop') && [undefined, 'variety', 'plant'].includes(column.role))
       column.role = 'crop';
   }
   if (!has('date') && !has('month') && !table.datesAcross) {
     const serials = open.find(
-      ({ role, sample }) =>
-        (!role || role === 'day') &&
-        sample.length > 0 &&
-        sample.every((cell) => /^[34]\d{4}$/.test(textOf(cell))),
+      ({ role, sample }) => (!role || role === 'day') && sample.length > 0 && sample.every(isSerialDate),
     );
     if (serials) serials.role = 'date';
   }
   if (!has('variety')) {
-    const texts = open.filter(({ role, content }) => !role && content === 'text');
+    const texts = open.filter(
+      ({ role, content }) => content === 'text' && (!role || (table.datesAcross && role === 'weight')),
+    );
     const areCodes = ({ sample }: Column): boolean =>
       sample.every((cell) => /^\D{0,3}\d+$/.test(textOf(cell)));
     const names =

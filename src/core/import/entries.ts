@@ -1,4 +1,4 @@
-import { bodyRows, plain } from './body-rows';
+import { type BodyRow, bodyRows, plain } from './body-rows';
 import { isBlank, textOf } from './cells';
 import type { Column } from './columns';
 import { writtenDate } from './date-cells';
@@ -50,7 +50,7 @@ export function dateCell({ date, year, month, day }: Entry['cells']): Cell {
 }
 
 /** Pounds and ounces, or kilograms and grams, add up, unless one column only repeats the other in its own unit. */
-function addUp(columns: readonly Column[], rows: readonly [number, Cell[]][]): boolean {
+function addUp(columns: readonly Column[], rows: readonly BodyRow[]): boolean {
   const [big, small] = [...columns].sort(
     (a, b) => Number(b.unit === 'lb' || b.unit === 'kg') - Number(a.unit === 'lb' || a.unit === 'kg'),
   );
@@ -69,7 +69,7 @@ function addUp(columns: readonly Column[], rows: readonly [number, Cell[]][]): b
 
 export function weightReader(
   all: readonly Column[],
-  rows: readonly [number, Cell[]][],
+  rows: readonly BodyRow[],
   shared: boolean,
 ): (cells: Cell[]) => WeightCell[] {
   // A "total" beside other weights is a sum or a conversion of them.
@@ -97,10 +97,10 @@ export function listEntries(grid: Grid, table: Table, columns: readonly Column[]
     rows,
     false,
   );
-  const entries = rows.map(([row, cells], dateIndex) => ({
+  const entries = rows.map(([row, cells, section], dateIndex) => ({
     row,
     dateIndex,
-    cells: cellsByRole(cells, columns),
+    cells: { crop: section, ...cellsByRole(cells, columns) },
     weights: weightsOf(cells),
   }));
   return { entries, dateCells: entries.map(({ cells }) => dateCell(cells)) };

@@ -54,10 +54,21 @@ function samplesFrom(grid: Grid, firstRow: number): Cell[][] {
 const count = (contents: Content[], wanted: Content): number =>
   contents.filter((content) => content === wanted).length;
 
+/** A spreadsheet's number for a day from 2000 to 2049. */
+export const isSerialDate = (cell: Cell): boolean =>
+  /^\d{5}$/.test(textOf(cell)) && Number(cell) >= 36_526 && Number(cell) < 54_789;
+
+function areSerialDates(cells: readonly Cell[]): boolean {
+  const numbers = cells.filter((cell) => contentOf(cell) === 'number');
+  return numbers.length > 1 && numbers.every(isSerialDate);
+}
+
 /** A header is a row of words above the figures or, where the dates run across, the row of those dates. */
 export function findTable(grid: Grid): Table {
   const top = grid.slice(0, HEADER_DEPTH).map((cells, row) => {
-    const contents = cells.map(contentOf);
+    const contents = cells.map(
+      areSerialDates(cells) ? (cell) => (isSerialDate(cell) ? 'date' : contentOf(cell)) : contentOf,
+    );
     const [dates, numbers, texts] = [
       count(contents, 'date'),
       count(contents, 'number'),
@@ -67,12 +78,13 @@ export function findTable(grid: Grid): Table {
       (cell, column) => contents[column] === 'text' && textOf(cell).length < 40 && roleOfHeader(cell),
     ).length;
     const isWords =
-      dates === 0 &&
+      // "4th of July" is a variety.
+      (dates === 0 || (dates === 1 && cells.some((cell) => wordsOf(cell) === 'date') && texts > 2)) &&
       texts > numbers &&
       !cells.some((cell) => /^# /.test(textOf(cell)) && !roleOfHeader(textOf(cell).slice(2)));
     return { row, contents, dates, numbers, texts, roles, isWords };
   });
-  const dated = top.filter(({ dates }) => dates > 0);
+  const dated = top.filter(({ dates, isWords }) => dates > 0 && !isWords);
 
   const across = dated.reduce((best, each) => (each.dates >= best.dates ? each : best), dated[0]!) as
     (typeof top)[number] | undefined;
@@ -117,7 +129,12 @@ export function findTable(grid: Grid): Table {
     chosen &&
     next.length > 0 &&
     next.every((cell) => contentOf(cell) === 'text' && unitOfWord(wordsOf(cell)));
-  const own = grid[headerRow] ?? [];
+  // A heading that spans two rows stands in the upper one.
+  const above = top[headerRow - 1]?.texts ?? 0;
+  const own = (grid[headerRow] ?? []).map((cell, column) => {
+    const upper = grid[headerRow - 1]?.[column];
+    return isBlank(cell) && above > 1 && upper && roleOfHeader(upper) ? upper : cell;
+  });
   const header = unitsBelow
     ? grid[headerRow + 1]!.map((unit, column) => `${textOf(own[column])} ${textOf(unit)}`.trim())
     : own;

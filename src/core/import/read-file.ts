@@ -42,7 +42,8 @@ export function readCsv(bytes: Uint8Array): string[][] {
   } catch {
     refuse('This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as .xlsx.');
   }
-  const { data, errors } = Papa.parse<string[]>(text, {
+  const { data, errors } = Papa.parse<string[]>(text.replace(/\r(?!\n)/g, '\n'), {
+    newline: '\n',
     delimiter: delimiterOf(text),
     preview: MAX_ROWS + SPARE_ROWS + 1,
   });
@@ -52,6 +53,8 @@ export function readCsv(bytes: Uint8Array): string[][] {
       `Row ${(open.row ?? 0) + 1} opens a quotation mark that never closes, so the rows after it can’t be read.`,
     );
   if (data.length > MAX_ROWS + SPARE_ROWS) refuse(TOO_MANY_ROWS);
+  // Files that two programs have written to mix their line ends, so rows are split at LF and lose any CR here.
+  for (const row of data) row.push(row.pop()!.replace(/\r$/, ''));
   return data;
 }
 

@@ -29,6 +29,7 @@ export interface Reading {
 }
 
 export const NO_DATE = 'It has no date';
+const NO_CROP = 'No crop named';
 const ROWS_BETWEEN_PAUSES = 4000;
 
 /** Lets the screen draw during a long job. */
@@ -75,8 +76,10 @@ function chooseGroups(
   const groups = new Map<string, Reading['groups'][number]>();
   const taken = entries.flatMap((entry) => {
     const { crop, variety } = entry.cells;
-    const name = byCrop ? textOf(crop) || 'No crop named' : textOf(variety);
-    const takes = wanted ? wanted.has(fold(name)) || wanted.has(fold(variety)) : tomato(name);
+    const name = byCrop ? textOf(crop) || NO_CROP : textOf(variety);
+    const takes = wanted
+      ? wanted.has(fold(name)) || wanted.has(fold(variety))
+      : name === NO_CROP || tomato(name);
     if ((byCrop || wide) && !groups.get(fold(name))?.taken) groups.set(fold(name), { name, taken: takes });
     return !takes
       ? []
@@ -169,11 +172,14 @@ export async function readSheet(
   };
   if (questions.length > 0) return { ...reading, groups, settled, questions };
 
+  const namesCrops = groups.some((group) => group.name === NO_CROP);
   const check = harvestCheck({ count: true, weight: true });
   function take(entry: Entry): void {
     const written = dates[entry.dateIndex] ?? null;
     const date: IsoDate | null =
       written === null || typeof written === 'string' ? written : refuse(written.fault);
+    // It may be a tomato or not, so it is listed rather than passed over.
+    if (namesCrops && !answers.only && isBlank(entry.cells.crop)) refuse('It names no crop');
     if (kind === 'seeds') records.seeds.push(seedLotOf(entry, date, column('quantity')?.header ?? ''));
     else if (kind === 'plantings') records.plantings.push(plantingOf(entry, date, sheetYear));
     else

@@ -35,7 +35,13 @@ export function placeOf({ row, cells }: Entry): Pick<PlantingRecord, 'row' | 'va
 function yearIn(cell: Cell | undefined): number | null {
   if (cell === undefined) return null;
   const year =
-    writtenDate(cell)?.year ?? Number(/^'?(\d\d)$|\b((?:19|20)\d\d)\b/.exec(textOf(cell))?.slice(1).join(''));
+    writtenDate(cell)?.year ??
+    Number(
+      /^'?(\d\d)$|\b((?:19|20)\d\d)\b/
+        .exec(textOf(cell).replace(/^([12])[.,\s](?=\d{3}$)/, '$1'))
+        ?.slice(1)
+        .join(''),
+    );
   return year < 100 ? year + 2000 : year || refuse(`“${textOf(cell)}” is not a year`);
 }
 

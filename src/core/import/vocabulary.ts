@@ -72,11 +72,17 @@ export function nameInHeader(header: Cell | undefined): string {
 
 const TOMATO = /tomat(?!ill)|tomaat|pomodor|pomidor|помидор|томат|^toms?$/;
 const OTHER_CROP = anyOf(
-  'tomatillos? peppers? chil+i(?:es)? chiles? jalapenos? beans? peas cucumbers? cukes squash zucchinis? courgettes? lettuces? kale chard spinach carrots? beets beetroot radish(?:es)? onions? garlic potatoe?s? eggplants? aubergines? basil herbs? pumpkins? corn broccoli cabbages? (?:straw|rasp|blue|black)berries melons? okra leeks? apples eggs gurken? bohnen',
+  'tomatillos? peppers? chil+i(?:es)? chiles? jalapenos? beans? peas cucumbers? cukes squash zucchinis? courgettes? lettuces? kale chard spinach carrots? beets beetroot radish(?:es)? onions? garlic potatoe?s? eggplants? aubergines? basil herbs? pumpkins? corn broccoli cabbages? (?:straw|rasp|blue|black)berries melons? okra leeks? apples eggs rhubarb arugula rocket fennel mint dill parsley cilantro kohlrabi turnips? celery cauliflower asparagus collards greens watermelons? cantaloupes? edamame scallions shallots gurken? bohnen',
 );
 
 export const isTomato = (cell: Cell | undefined): boolean => TOMATO.test(wordsOf(cell));
 export const isCrop = (cell: Cell | undefined): boolean => isTomato(cell) || OTHER_CROP.test(wordsOf(cell));
+
+/** Whether a cell is a crop's name and little else, as "Peppers" is and "Red Pepper Surprise" isn't. */
+export const namesCrop = (cell: Cell | undefined): boolean => {
+  const words = wordsOf(cell).split(' ');
+  return words.length <= 2 && isCrop(words[words.length - 1]);
+};
 
 /** The variety in a crop's name: "Sungold" of "Tomato - Sungold" or "Sungold tomatoes". */
 export function varietyInCrop(crop: string): string {

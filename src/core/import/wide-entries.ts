@@ -3,7 +3,7 @@ import { isBlank, textOf, wordsOf } from './cells';
 import type { Column } from './columns';
 import { writtenDate } from './date-cells';
 import { cellsByRole, dateCell, type Entries, type Entry, weightReader } from './entries';
-import type { Table } from './find-header';
+import { isSerialDate, type Table } from './find-header';
 import { amountsOf, unitsIn } from './number-cells';
 import type { Cell, Grid } from './types';
 import { isCrop, isTotalLabel, nameInHeader, roleOfHeader } from './vocabulary';
@@ -81,12 +81,17 @@ export function downEntries(grid: Grid, table: Table, columns: readonly Column[]
 
 /** A row for each variety, and a column for each date. */
 export function acrossEntries(grid: Grid, table: Table, columns: readonly Column[]): Entries {
-  const dated = columns.filter(({ header, role }) => role !== 'ignore' && writtenDate(header));
+  const dated = columns.filter(
+    ({ header, role }) => role !== 'ignore' && (writtenDate(header) || isSerialDate(header)),
+  );
   const keys = columns.filter(
     (column) => !dated.includes(column) && column.content !== 'number' && column.role !== 'notes',
   );
-  const entries = [...bodyRows(grid, table, columns)].flatMap(([row, cells]) => {
+  let crop: Cell | undefined;
+  const entries = [...bodyRows(grid, table, columns)].flatMap(([row, cells, section]) => {
     const { variety, ...shared } = cellsByRole(cells, keys);
+    // A crop is often named once, beside or above its first variety.
+    crop = shared.crop ?? section ?? crop;
     const unit = unitsIn(wordsOf(textOf(variety).slice(nameInHeader(variety).length)))[0];
     return dated.flatMap(({ index }, dateIndex): Entry[] =>
       isNothing(cells[index])
@@ -95,7 +100,7 @@ export function acrossEntries(grid: Grid, table: Table, columns: readonly Column
             {
               row,
               dateIndex,
-              cells: { ...shared, variety: unit ? nameInHeader(variety) : variety },
+              cells: { ...shared, crop, variety: unit ? nameInHeader(variety) : variety },
               weights: [{ cell: cells[index]!, column: -1, unit }],
             },
           ],

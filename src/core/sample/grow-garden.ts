@@ -27,6 +27,7 @@ export interface GrownSeason {
     label: string;
     varietyId: string;
     varietyName: string;
+    usualFruitG: number;
     grams: number;
     harvests: number;
   }[];
@@ -112,6 +113,7 @@ async function growSeason(
       variety,
       varietyId: variety.id,
       varietyName: variety.name,
+      usualFruitG: variety.fruitG,
       planted,
       transplantDate: days[planted],
       grams: 0,

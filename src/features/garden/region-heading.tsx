@@ -6,7 +6,12 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-const FRAME = { alignItems: 'baseline', paddingTop: space.md, paddingBottom: space.xs } as const;
+const FRAME = {
+  alignItems: 'baseline',
+  flexShrink: 1,
+  paddingTop: space.md,
+  paddingBottom: space.xs,
+} as const;
 
 export function RegionHeading({
   name,

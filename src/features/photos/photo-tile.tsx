@@ -21,7 +21,7 @@ interface PhotoTileProps {
 
 export function PhotoTile({ photo, owner, name = 'Photo', captioned, style }: PhotoTileProps): ReactElement {
   const words = photo.caption ?? formatDate(photo.date);
-  const label = [name, words, photo.uploadState !== 'uploaded' && photo.uploadState]
+  const label = [name, photo.uploadState !== 'uploaded' && photo.uploadState, words]
     .filter(Boolean)
     .join(', ');
   return (

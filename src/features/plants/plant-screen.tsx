@@ -48,7 +48,7 @@ export function PlantScreen(): ReactElement | null {
           <Button
             grow
             label="Add journal entry"
-            text="Add entry"
+            text="Journal entry"
             icon={NotebookPen}
             onPress={() =>
               edit(() => router.push(`/journal/write?seasonId=${plant.seasonId}&plantIds=${id}`))

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import ListIcon from 'lucide-react-native/icons/list';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { GardenPlant } from '@/core/queries/garden';
 import { keepAwake } from '@/platform/keep-awake';
@@ -37,6 +38,7 @@ export function PickingScreen({
   const picking = usePicking(props);
   const pounds = useWeightUnit() === 'lb/oz';
   const { cramped } = useRoom();
+  const { height } = useWindowDimensions();
   const [jumping, setJumping] = useState(false);
   useEffect(() => keepAwake('round'), []);
   const counting = picking.active === 'fruitCount';
@@ -96,12 +98,12 @@ export function PickingScreen({
             onEnter={counting && !picking.typed.fruitCount ? skip : picking.advance}
           />
         </Column>
-        <Column gap="md" style={{ minHeight: 264 }}>
+        <Column gap="md" style={{ minHeight: Math.max(216, Math.min(400, height - 480)) }}>
           <Keypad pounds={pounds && !counting} onKey={picking.press} />
           {cramped && steps}
-          {celebration}
         </Column>
       </Columns>
+      {celebration}
       {jumping && (
         <OptionsSheet
           label="Jump to a plant"

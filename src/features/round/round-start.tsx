@@ -60,7 +60,7 @@ export function RoundStart({ regions, unfinished, onResume, onStart }: RoundStar
       )}
       <Text>One plant at a time, in walk order: count, weigh, next. Each harvest is saved as you go.</Text>
       {walks.length > 1 && (
-        <Section title="Or one region">
+        <Section title="Pick just one region">
           <Column>
             {walks.map(({ id, name, ids }) => (
               <ListRow

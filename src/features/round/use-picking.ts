@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { pickPlant } from '@/core/commands/round';
 import { oddFruitWeight } from '@/core/domain/second-look';
@@ -9,6 +8,7 @@ import type { GardenPlant } from '@/core/queries/garden';
 import type { Round, Typed } from '@/core/queries/round';
 import type { Shown } from '@/core/store/schema';
 import { haptics } from '@/platform/haptics';
+import { announce } from '@/ui/announce';
 import { confirm } from '@/ui/confirm';
 
 import { useWeigh, useWeightUnit } from '../shell/preferences';
@@ -55,10 +55,7 @@ export function usePicking({ round, plant, harvest, onChange, onSaved }: Picking
     focus('fruitCount');
     setError(null);
   }
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${plant.label}, ${plant.varietyName}`),
-    [plant.label, plant.varietyName],
-  );
+  useEffect(() => announce(`${plant.label}, ${plant.varietyName}`), [plant.label, plant.varietyName]);
 
   function type(line: Line, text: string): void {
     setError(null);
@@ -100,7 +97,7 @@ export function usePicking({ round, plant, harvest, onChange, onSaved }: Picking
     const { kind, message, fields = {} } = outcome.refusal;
     const line = Object.keys(fields).find((name) => name in typed) as Line | undefined;
     setError({ line, message });
-    AccessibilityInfo.announceForAccessibility(message);
+    announce(message);
     if (line) focus(line);
     if (kind === 'accessClosed') router.push('/subscribe');
   }

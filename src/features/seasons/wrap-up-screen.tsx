@@ -10,7 +10,7 @@ import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { EmptyState } from '@/ui/empty-state';
 import { goBack } from '@/ui/go-back';
-import { Row } from '@/ui/layout';
+import { Row, useRoom } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 
@@ -21,13 +21,14 @@ import { useLive } from '../shell/use-live';
 import { useRun } from '../shell/use-run';
 import { withSeasonParam } from '../shell/with-season-param';
 
-const STEPS = ['Archive the plants', 'Give the awards', 'Preview the Wrap', 'Share it'];
+const STEPS = ['Plants', 'Highlights', 'Preview', 'Share'];
 
 export const WrapUpScreen = withSeasonParam(function WrapUp({ season }: { season: Season }): ReactElement {
   const [step, setStep] = useState(0);
   const [chosen, setChosen] = useState<string[]>();
   const regions = useLive(garden, season.id);
   const run = useRun();
+  const { cramped } = useRoom();
   const standing =
     regions?.flatMap(({ plants }) =>
       plants.filter(({ status }) => status !== 'archived').map(({ id }) => id),
@@ -61,7 +62,7 @@ export const WrapUpScreen = withSeasonParam(function WrapUp({ season }: { season
   return (
     <Screen
       title={STEPS[step]!}
-      subtitle={`Wrap up ${season.name}: step ${step + 1} of ${STEPS.length}`}
+      subtitle={`Wrap-up, step ${step + 1} of ${STEPS.length}`}
       scroll={step > 0}
       footer={
         <Row wrap>
@@ -79,6 +80,7 @@ export const WrapUpScreen = withSeasonParam(function WrapUp({ season }: { season
                   ? 'Finish'
                   : 'Next'
             }
+            text={archiving && cramped ? 'Archive' : undefined}
             onPress={archiving ? archive : next}
           />
         </Row>

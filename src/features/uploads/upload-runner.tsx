@@ -45,7 +45,8 @@ function useAfterSync(): void {
     async function follow(): Promise<void> {
       if (folder === null) return purgeDeleted(journal, files, null);
       if (!folder || !result || !('listing' in result)) return;
-      const remote = mediaAddress ? await remoteFor(folder, result.listing, mediaAddress) : null;
+      const backend = mediaAddress();
+      const remote = backend ? await remoteFor(folder, result.listing, backend) : null;
       if (live && remote)
         useRemote.setState({ remote, download: createDownloader(journal.db, files, remote, sha256) });
       if (result.state === 'synced') await purgeDeleted(journal, files, remote);

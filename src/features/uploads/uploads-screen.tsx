@@ -85,13 +85,13 @@ export function UploadsScreen(): ReactElement | null {
         Photos and recordings are encrypted on this device, and copied to the app’s server so that your other
         devices can show them. The server can’t read them.
       </Text>
-      {!mediaAddress && (
+      {!mediaAddress() && (
         <Notice
           kind="warning"
           message="This build of the app has no media server, so uploads stay pending."
         />
       )}
-      {mediaAddress && !remote && (
+      {mediaAddress() && !remote && (
         <Notice message="Uploads start once sync is working, because their key is kept in your own cloud.">
           <Button label="Go to Sync" onPress={() => router.push('/sync')} />
         </Notice>

@@ -1,4 +1,4 @@
-// Stands in for the native modules, and for nothing else. Each file in ./native fakes one, and is named for it.
+// Stands in for the native modules, and for nothing else. The fakes are in ./native.
 import '@shopify/flash-list/jestSetup';
 
 import { readdirSync } from 'node:fs';

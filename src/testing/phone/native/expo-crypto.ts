@@ -1,8 +1,14 @@
 jest.mock('expo-crypto', () => {
-  const { randomUUID, webcrypto } = require('node:crypto');
+  const { randomBytes, randomUUID, webcrypto } = require('node:crypto');
+  const { nodeCipher } = require('../../node-media');
   return {
     randomUUID,
+    getRandomBytes: (length) => new Uint8Array(randomBytes(length)),
     CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
     digest: (algorithm, bytes) => webcrypto.subtle.digest(algorithm, bytes),
+    AESEncryptionKey: { import: async (key) => key },
+    AESSealedData: { fromCombined: (sealed) => sealed },
+    aesEncryptAsync: async (bytes, key) => ({ combined: () => nodeCipher.seal(key, bytes) }),
+    aesDecryptAsync: (sealed, key) => nodeCipher.open(key, sealed),
   };
 });

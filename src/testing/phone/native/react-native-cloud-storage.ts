@@ -1,0 +1,50 @@
+import { TurboModuleRegistry } from 'react-native';
+
+import { device as mockDevice } from '../device';
+
+const get = TurboModuleRegistry.get;
+jest
+  .spyOn(TurboModuleRegistry, 'get')
+  .mockImplementation((name) =>
+    name === 'CloudStorageCloudKit' ? (mockDevice.missing?.has(name) ? null : {}) : get(name),
+  );
+
+// A file from another device lists as ".NAME.icloud", can't be read until it is asked for, and the first asking fails.
+jest.mock('react-native-cloud-storage', () => {
+  const cloud = () => mockDevice.iCloud;
+  const fail = (code) => Promise.reject(Object.assign(new Error(code), { code }));
+  const nameOf = (path) => path.split('/').pop();
+  return {
+    CloudStorageScope: { AppData: 'app_data' },
+    CloudStorageErrorCode: { FILE_NOT_FOUND: 'ERR_FILE_NOT_FOUND', READ_ERROR: 'ERR_READ_ERROR' },
+    CloudStorage: {
+      isCloudAvailable: async () => cloud().available,
+      exists: async () => cloud().folder,
+      mkdir: async () => void (cloud().folder = true),
+      readdir: async () =>
+        cloud().folder
+          ? [...cloud().files.keys()]
+              .map((name) => (cloud().notDownloaded.has(name) ? `.${name}.icloud` : name))
+              .reverse()
+          : fail('ERR_READ_ERROR'),
+      readFile: async (path) =>
+        cloud().files.has(nameOf(path)) && !cloud().notDownloaded.has(nameOf(path))
+          ? cloud().files.get(nameOf(path))
+          : fail('ERR_FILE_NOT_FOUND'),
+      writeFile: async (path, text) =>
+        cloud().folder ? void cloud().files.set(nameOf(path), text) : fail('ERR_WRITE_ERROR'),
+      async triggerSync(path) {
+        if (cloud().notDownloaded.get(nameOf(path)) === 'asked')
+          return void cloud().notDownloaded.delete(nameOf(path));
+        if (cloud().files.has(nameOf(path))) cloud().notDownloaded.set(nameOf(path), 'asked');
+        return fail('ERR_FILE_NOT_DOWNLOADABLE');
+      },
+    },
+    CloudKVStorage: {
+      setItem: async (key, value) => void (cloud().values[key] = value),
+      getAllItems: async () => ({ ...cloud().values }),
+      subscribeToExternalChanges() {},
+      unsubscribeFromExternalChanges() {},
+    },
+  };
+});
