@@ -2,7 +2,7 @@ import { isBlank, textOf, wordsOf } from './cells';
 import { writtenDate } from './date-cells';
 import { amountsOf, unitOfWord } from './number-cells';
 import type { Cell, Grid } from './types';
-import { isTotalLabel, roleOfHeader } from './vocabulary';
+import { isTotalLabel, namesCrop, roleOfHeader } from './vocabulary';
 
 /** How far down a header is looked for, and how many rows below it show what a column holds. */
 const HEADER_DEPTH = 60;
@@ -41,7 +41,12 @@ function samplesFrom(grid: Grid, firstRow: number): Cell[][] {
   for (let row = firstRow; row < grid.length; row++) {
     const cells = grid[row]!;
     const early = row < firstRow + SAMPLE_ROWS;
-    if (early && cells.slice(0, 2).some(isTotalLabel)) continue;
+    const isHeading =
+      early &&
+      cells.length > 1 &&
+      cells.filter((cell) => !isBlank(cell)).length === 1 &&
+      cells.some(namesCrop);
+    if (isHeading || (early && cells.slice(0, 2).some(isTotalLabel))) continue;
     cells.forEach((cell, column) => {
       // Further down, only a column that has shown next to nothing is still of interest.
       const sample = (samples[column] ??= []);

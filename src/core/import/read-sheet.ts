@@ -45,7 +45,7 @@ function titleHints(
   const titles = [
     sheetName,
     ...grid.slice(0, Math.max(0, table.headerRow)).flat().map(textOf),
-    ...(wide ? [textOf(table.header[0])] : []),
+    ...(wide ? table.header.slice(0, table.datesAcross ? 3 : 1).map(textOf) : []),
   ]
     // A line such as "Exported 2027-01-06" says when the file was made, and not when anything was picked.
     .filter((title) => !/\d[-/.]\d\d?[-/.]\d|export|print|updat|generat|creat/i.test(title));

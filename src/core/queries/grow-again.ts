@@ -1,8 +1,9 @@
-import { daysBetween } from '../domain/dates';
+import { sql } from 'kysely';
+
 import { groupBy } from '../domain/lists';
 import type { Db } from '../store/database';
 import type { Shown } from '../store/schema';
-import { type Performance, performanceBy } from './figures';
+import { type Performance, performanceBy, plantsIn } from './figures';
 import { type Tastings, tastingsByVariety } from './tastings';
 import type { Verdict } from './verdicts';
 
@@ -13,11 +14,17 @@ export interface Contender
   verdict: Verdict | null;
 }
 
-function meanPickingDays(seasons: readonly Performance[]): number | null {
-  const spans = seasons.flatMap(({ firstHarvestDate: first, lastHarvestDate: last }) =>
-    first && last ? daysBetween(first, last) + 1 : [],
-  );
-  return spans.length > 0 ? spans.reduce((sum, days) => sum + days) / spans.length : null;
+async function pickingWindows(
+  db: Db,
+  seasonId?: string,
+): Promise<{ varietyId: string; days: number | null }[]> {
+  const picked = sql`from harvest where plantId = plant.id`;
+  const { rows } = await sql<{ varietyId: string; days: number | null }>`
+    select varietyId, avg(days) as days from (
+      select varietyId, julianday(max((select max(date) ${picked}))) - julianday(min((select min(date) ${picked}))) + 1 as days
+      from plant where ${plantsIn({ seasonId })} group by seasonId, varietyId
+    ) group by varietyId`.execute(db);
+  return rows;
 }
 
 /** Each variety grown in a season, or ever, with the figures for deciding on it. In order of name. */
@@ -25,8 +32,8 @@ export async function contenders(db: Db, seasonId?: string): Promise<Contender[]
   const byVariety = <Item extends { varietyId: string }>(items: Item[]): Map<string, Item[]> =>
     groupBy(items, (item) => item.varietyId);
   const overall = byVariety(await performanceBy(db, ['varietyId'], { seasonId }));
-  const yearly =
-    seasonId === undefined ? byVariety(await performanceBy(db, ['varietyId', 'seasonId'])) : overall;
+  const windows = byVariety(await pickingWindows(db, seasonId));
+
   const tasted = byVariety(await tastingsByVariety(db, seasonId));
   const verdicts = byVariety(await db.selectFrom('verdict').selectAll().execute());
   const varieties = await db
@@ -39,7 +46,7 @@ export async function contenders(db: Db, seasonId?: string): Promise<Contender[]
       ...variety,
       ...performance,
       ...(tasted.get(id)?.[0] ?? { flavour: null, tastings: 0, problems: {} }),
-      pickingDays: meanPickingDays(yearly.get(id) ?? []),
+      pickingDays: windows.get(id)?.[0]?.days ?? null,
       verdict: verdicts.get(id)?.[0] ?? null,
     })),
   );

@@ -60,7 +60,7 @@ const STEPS: readonly (readonly string[])[] = [
   ],
 ];
 
-export class NewerDatabase extends Error {
+class NewerDatabase extends Error {
   constructor() {
     super(
       'This journal was last opened by a newer version of the app. Update the app to open it. Nothing has been changed.',

@@ -1,5 +1,6 @@
-import { keepPreviousData, QueryClient, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { keepPreviousData, QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 
 import type { Db } from '@/core/store/database';
 
@@ -24,9 +25,9 @@ function idOf(query: object): number {
   return queryIds.get(query)!;
 }
 
-/** As `useLive`, for what stays current whichever screen is in front. */
+/** As `useLive`, for what is kept current by some other rule than its screen being in front. */
 export function useLiveWhile<Args extends unknown[], Result>(
-  enabled: boolean,
+  enabled: boolean | (() => boolean),
   query: Query<Args, Result>,
   ...args: Args
 ): Result | undefined {
@@ -48,5 +49,20 @@ export function useLive<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  return useLiveWhile(useIsFocused(), query, ...args);
+  const queries = useQueryClient();
+  const navigation = useNavigation();
+  // Asked for, and not subscribed to, so that covering or uncovering a screen doesn't draw it again.
+  useEffect(
+    () =>
+      navigation.addListener(
+        'focus',
+        () =>
+          void queries.refetchQueries(
+            { queryKey: [idOf(query)], stale: true, type: 'active' },
+            { cancelRefetch: false },
+          ),
+      ),
+    [navigation, queries, query],
+  );
+  return useLiveWhile(() => navigation.isFocused(), query, ...args);
 }

@@ -6,7 +6,7 @@ import { createElement } from 'react';
 import { testJournal } from '../test-journal';
 import { phoneDatabase } from './native/expo-sqlite';
 
-configure({ asyncUtilTimeout: +(process.env.T ?? 20_000) });
+configure({ asyncUtilTimeout: 20_000 });
 
 /** The phone's journal, for filling before `launch` and for checking afterwards. */
 export const phoneJournal = (now = Date.now()) => testJournal({ sqlite: phoneDatabase(), now });

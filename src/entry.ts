@@ -1,0 +1,2 @@
+import './platform/warm-up';
+import 'expo-router/entry';

@@ -1,0 +1,2 @@
+/** A phone's SQLite is ready at once. */
+export {};
