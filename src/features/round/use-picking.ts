@@ -58,6 +58,8 @@ export function usePicking({ round, plant, harvest, onChange, onSaved }: Picking
   useEffect(() => announce(`${plant.label}, ${plant.varietyName}`), [plant.label, plant.varietyName]);
 
   function type(line: Line, text: string): void {
+    // A key pressed now would be stored with the round as it was before this save.
+    if (saving.current) return;
     setError(null);
     onChange({ ...round, typed: { ...typed, [line]: text } });
   }

@@ -1,4 +1,10 @@
-import { keepPreviousData, QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  QueryClient,
+  type QueryState,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
@@ -16,6 +22,9 @@ export function createQueryClient(): QueryClient {
     },
   });
 }
+
+const isBehind = ({ state }: { state: QueryState }): boolean =>
+  state.isInvalidated || state.data === undefined;
 
 const queryIds = new WeakMap<object, number>();
 let queryCount = 0;
@@ -58,7 +67,7 @@ export function useLive<Args extends unknown[], Result>(
         'focus',
         () =>
           void queries.refetchQueries(
-            { queryKey: [idOf(query)], stale: true, type: 'active' },
+            { queryKey: [idOf(query)], predicate: isBehind, type: 'active' },
             { cancelRefetch: false },
           ),
       ),
