@@ -1,9 +1,11 @@
 /** Long enough for a page that is being reloaded to let go. */
 const WAIT_FOR_OTHER_TAB_MS = 1500;
 
-let claim: Promise<void> | undefined;
+let held = false;
 
-async function lock(): Promise<void> {
+/** Makes this tab the only one with the journal open, or throws the reason why it can't be. */
+export async function claimStorage(): Promise<void> {
+  if (held) return;
   if (!window.isSecureContext) {
     throw new Error(
       'Browsers keep a journal only for a secure address. Open this page over HTTPS, or at 127.0.0.1 on the computer that serves it.',
@@ -19,14 +21,7 @@ async function lock(): Promise<void> {
         refused(new Error('Your journal is open in another tab or window. Close that one, then try again.')),
       );
   });
+  held = true;
   // Without this, a browser that is short of space may clear the journal.
   void navigator.storage.persist();
-}
-
-/** Makes this tab the only one with the journal open, or throws the reason why it can't be. */
-export function claimStorage(): Promise<void> {
-  return (claim ??= lock().catch((error: unknown) => {
-    claim = undefined;
-    throw error;
-  }));
 }

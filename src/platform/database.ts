@@ -6,7 +6,7 @@ import { claimStorage } from './claim-storage';
 
 export async function openSqlite(name: string): Promise<Sqlite> {
   await claimStorage();
-  const database = await openDatabaseAsync(name, { useNewConnection: true });
+  const database = await openDatabaseAsync(name);
   return {
     async query(source, parameters) {
       const statement = await database.prepareAsync(source);

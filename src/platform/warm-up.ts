@@ -1,2 +1,0 @@
-/** A phone's SQLite is ready at once. */
-export {};
