@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Icon, type IconShape } from './icon';
+import { useRoom } from './layout';
 import { Text, type Tone } from './text';
 import { themedStyles } from './theme';
 import { radius, space } from './tokens';
@@ -38,10 +39,11 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
 }
 
 export function Button({ kind = 'secondary', icon, text, grow, style, ...props }: ButtonProps): ReactElement {
+  const { cramped } = useRoom();
   const styles = useStyles();
   return (
     <Touchable {...props} style={[styles.button, styles[kind], grow && styles.grow, style]}>
-      {icon && <Icon shape={icon} tone={TONES[kind]} size={20} />}
+      {icon && !cramped && <Icon shape={icon} tone={TONES[kind]} size={20} />}
       <Text variant="strong" tone={TONES[kind]} align="center">
         {text ?? props.label}
       </Text>

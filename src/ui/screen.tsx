@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { goBack } from './go-back';
 import { useRoom } from './layout';
-import { Text } from './text';
+import { HEADER_SCALE, Text } from './text';
 import { themedStyles } from './theme';
 import { ToastSlot } from './toast';
 import { space, WIDTH } from './tokens';
@@ -27,7 +27,7 @@ const useStyles = themedStyles((colors) => ({
   },
   titles: { flex: 1, minWidth: 96, paddingHorizontal: space.xs },
   rootTitles: { paddingLeft: space.md },
-  crampedTitles: { minWidth: '70%' },
+  crampedTitles: { minWidth: '55%' },
   actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   content: { gap: space.xl, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
   fill: { flex: 1 },
@@ -82,11 +82,11 @@ export function Screen({
         <View style={[styles.header, width]}>
           {!root && <IconButton label="Back" icon={ArrowLeft} onPress={goBack} />}
           <View style={[styles.titles, root && styles.rootTitles, room.cramped && styles.crampedTitles]}>
-            <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.6}>
+            <Text variant="title" numberOfLines={3} maxFontSizeMultiplier={HEADER_SCALE}>
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" tone="muted" numberOfLines={2}>
+              <Text variant="subtitle" tone="muted" numberOfLines={3} maxFontSizeMultiplier={HEADER_SCALE}>
                 {subtitle}
               </Text>
             ) : null}

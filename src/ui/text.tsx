@@ -4,21 +4,25 @@ import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle }
 import { scalable, serifFamily } from './text-size';
 import { themedStyles } from './theme';
 
-function type(size: number, leading: number, more: TextStyle = {}): TextStyle {
+function type(size: number, leading: number, more: TextStyle = {}, mostScale?: number): TextStyle {
   return {
-    fontSize: scalable(size),
-    lineHeight: scalable(leading),
+    fontSize: scalable(size, mostScale),
+    lineHeight: scalable(leading, mostScale),
     fontVariant: ['tabular-nums'],
     flexShrink: 1,
     ...more,
   };
 }
 
+/** A screen's header doesn't scroll, so it stops growing before it crowds out what does. */
+export const HEADER_SCALE = 1.6;
+
 const serif = { fontFamily: serifFamily };
 
 export const typeStyles = {
   display: type(34, 42, serif),
-  title: type(26, 32, serif),
+  title: type(26, 32, serif, HEADER_SCALE),
+  subtitle: type(14, 19, {}, HEADER_SCALE),
   figure: type(24, 30, serif),
   heading: type(19, 25, serif),
   body: type(16, 22),

@@ -10,7 +10,7 @@ const SAMPLE_ROWS = 400;
 
 export type Content = 'date' | 'number' | 'text' | 'empty';
 
-export function contentOf(cell: Cell | undefined): Content {
+function contentOf(cell: Cell | undefined): Content {
   if (isBlank(cell)) return 'empty';
   return writtenDate(cell) ? 'date' : amountsOf(cell) ? 'number' : 'text';
 }

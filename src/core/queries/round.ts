@@ -27,7 +27,7 @@ export interface Round {
   typed: Typed | null;
 }
 
-export async function currentRound(db: Db, seasonId: string): Promise<Round | null> {
+async function currentRound(db: Db, seasonId: string): Promise<Round | null> {
   const round = await readSetting<Round>(db, ROUND_SETTING);
   return round?.seasonId === seasonId ? round : null;
 }

@@ -5,7 +5,7 @@ import { type Db, listOf } from './database';
 import { linksOf, textOrNull } from './records';
 import type { Row } from './row';
 
-export function archivedMessage(seasonName: string): string {
+function archivedMessage(seasonName: string): string {
   return `The ${seasonName} season is archived. Reopen it to make changes.`;
 }
 

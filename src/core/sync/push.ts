@@ -11,7 +11,7 @@ import { advanceCursor, loadCursor } from './cursor';
 
 const UNFINISHED = 'sync:unfinished';
 const DEVICE_ID = 'sync:deviceId';
-export const BATCHES_PER_BUNDLE = 100;
+const BATCHES_PER_BUNDLE = 100;
 
 export async function changesWaiting(db: Db): Promise<number> {
   const { count } = await db

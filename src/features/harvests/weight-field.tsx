@@ -10,7 +10,7 @@ import { TextBox } from '@/ui/text-field';
 import { useWeightUnit } from '../shell/preferences';
 
 /** The boxes that each unit is typed in. */
-export const WEIGHT_PARTS: Record<WeightUnit, { part: keyof WeightEntry; symbol: string; name: string }[]> = {
+const WEIGHT_PARTS: Record<WeightUnit, { part: keyof WeightEntry; symbol: string; name: string }[]> = {
   g: [{ part: 'main', symbol: 'g', name: 'grams' }],
   kg: [{ part: 'main', symbol: 'kg', name: 'kilograms' }],
   'lb/oz': [
