@@ -1,12 +1,5 @@
-import {
-  keepPreviousData,
-  QueryClient,
-  type QueryState,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { keepPreviousData, QueryClient, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import type { Db } from '@/core/store/database';
 
@@ -23,9 +16,6 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-const isBehind = ({ state }: { state: QueryState }): boolean =>
-  state.isInvalidated || state.data === undefined;
-
 const queryIds = new WeakMap<object, number>();
 let queryCount = 0;
 
@@ -34,9 +24,9 @@ function idOf(query: object): number {
   return queryIds.get(query)!;
 }
 
-/** As `useLive`, for what is kept current by some other rule than its screen being in front. */
+/** As `useLive`, for what stays current whichever screen is in front. */
 export function useLiveWhile<Args extends unknown[], Result>(
-  enabled: boolean | (() => boolean),
+  enabled: boolean,
   query: Query<Args, Result>,
   ...args: Args
 ): Result | undefined {
@@ -58,20 +48,5 @@ export function useLive<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  const queries = useQueryClient();
-  const navigation = useNavigation();
-  // Asked for, and not subscribed to, so that covering or uncovering a screen doesn't draw it again.
-  useEffect(
-    () =>
-      navigation.addListener(
-        'focus',
-        () =>
-          void queries.refetchQueries(
-            { queryKey: [idOf(query)], predicate: isBehind, type: 'active' },
-            { cancelRefetch: false },
-          ),
-      ),
-    [navigation, queries, query],
-  );
-  return useLiveWhile(() => navigation.isFocused(), query, ...args);
+  return useLiveWhile(useIsFocused(), query, ...args);
 }
