@@ -54,7 +54,7 @@ export async function tour(
   // An address, and then what to tap there. Each tap leads to something more to visit.
   const stops: [string, ...(string | RegExp)[]][] = [
     [`/plant/${plantId}`, /^Location, /, 'Edit caption'],
-    ['/', 'Garden actions', 'Close', /^Season: /],
+    ['/', 'Garden actions', 'Close', 'Season: 2026'],
     ['/yields', /^Variety: /],
     ['/seasons'],
     ['/varieties'],
