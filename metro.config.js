@@ -13,4 +13,14 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// In a browser, the same icons as plain elements cost a fraction to draw.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    platform === 'web'
+      ? name.replace(/^lucide-react-native\/icons\/(.*)/, 'lucide-react/dist/esm/icons/$1.mjs')
+      : name,
+    platform,
+  );
+
 module.exports = config;

@@ -139,3 +139,22 @@ test('a second tab says why it can’t open the journal, and opens it once the f
   await tap(second, 'Try again');
   await expect(text(second, 'A1')).toBeVisible();
 });
+
+test('a tab that is pressed while the tabs behind are being drawn still opens', async ({ page }) => {
+  await seed(page, threePlants);
+  await page.getByRole('tab', { name: 'Varieties' }).click({ delay: 600, force: true });
+  await expect(page.getByRole('heading', { name: 'Varieties' })).toBeVisible();
+});
+
+test('a long list draws the rows near the screen, and scrolls to its last', async ({ page }) => {
+  await seed(page, async (journal) => {
+    const seasonId = await journal.season('2026');
+    for (let number = 1; number <= 120; number++) await journal.plant(seasonId, `A${number}`, 'Brandywine');
+  });
+  await button(page, 'Log harvest for A1').hover();
+  await page.mouse.wheel(0, 20_000);
+  await expect(button(page, 'Log harvest for A120')).toBeInViewport();
+  expect((await walkOrder(page)).length).toBeLessThan(20);
+  await field(page, 'Search plants').fill('a11');
+  await expect(button(page, 'Log harvest for A119')).toBeVisible();
+});

@@ -1,4 +1,5 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 import type { Sqlite } from '@/core/store/database';
 
@@ -7,14 +8,22 @@ import { claimStorage } from './claim-storage';
 export async function openSqlite(name: string): Promise<Sqlite> {
   await claimStorage();
   const database = await openDatabaseAsync(name);
+  // Only this tab has the file. Saying so spares each statement a look at it, and each commit a new journal file.
+  if (Platform.OS === 'web')
+    await database.execAsync('pragma locking_mode = exclusive; pragma journal_size_limit = 1000000');
+  // The texts are few, since a list is one parameter. Closing the database finalizes them all.
+  const prepared = new Map<string, SQLiteStatement>();
   return {
     async query(source, parameters) {
-      const statement = await database.prepareAsync(source);
+      const statement = prepared.get(source) ?? (await database.prepareAsync(source));
+      prepared.set(source, statement);
       try {
         return await (await statement.executeAsync([...parameters])).getAllAsync();
-      } finally {
+      } catch (error) {
+        prepared.delete(source);
         // Finalizing a failed statement fails again, with a message that would hide the cause.
         await statement.finalizeAsync().catch(() => {});
+        throw error;
       }
     },
     close: () => database.closeAsync(),

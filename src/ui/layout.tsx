@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { useTextScale } from './text-size';
 import { space } from './tokens';
 
-/** `wide` has room for two columns. `cramped` has large text on a small screen, where rows must stack. */
-export function useRoom(): { wide: boolean; cramped: boolean } {
+/**
+ * `wide` has room for two columns, and a wide screen's list for `columns` of rows. `cramped` has large text on a small
+ * screen, where rows must stack.
+ */
+export function useRoom(): { wide: boolean; cramped: boolean; columns: number } {
   const width = useWindowDimensions().width / useTextScale();
-  return { wide: width >= 840, cramped: width < 280 };
+  return { wide: width >= 840, cramped: width < 280, columns: width >= 1200 ? 3 : width >= 720 ? 2 : 1 };
 }
 
 interface StackProps extends ViewProps {
@@ -16,18 +19,21 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});
+
 export function Column({ gap, grow, style, ...props }: StackProps): ReactElement {
-  return <View {...props} style={[gap && { gap: space[gap] }, grow && { flex: 1, minWidth: 0 }, style]} />;
+  return <View {...props} style={[gap && gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({ gap = 'sm', wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactElement {
-  return (
-    <Column
-      {...props}
-      gap={gap}
-      style={[{ flexDirection: 'row', alignItems: 'center', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-    />
-  );
+  return <Column {...props} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
 /** Equal columns side by side, which stack when the text is large, or with `when="wide"` on any phone. */

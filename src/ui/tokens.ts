@@ -53,6 +53,7 @@ export const fruitColors: Record<FruitColor, string> = {
 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const LIST_PADDING = { paddingHorizontal: space.lg, paddingBottom: space.xl };
 export const radius = { control: 10, card: 14, round: 999 } as const;
 
 /** The least height and width of anything that can be tapped. */

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
 
 import type { FruitColor } from '@/core/domain/vocabulary';
 
+import { Path, Svg } from './svg';
 import { fruitColors } from './tokens';
 import { TOMATO } from './tomato-shape';
 

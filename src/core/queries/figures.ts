@@ -91,11 +91,9 @@ export async function performanceBy<Key extends Grouping>(
   const { rows } = await sql<Performance & Record<Key, string>>`
     with grown as materialized (
       select plant.id as plantId, seasonId, varietyId, pooled, died,
-        harvests, grams, fruit, unweighed, uncounted, pairedGrams, pairedFruit, heaviestFruitG,
+        harvests, grams, fruit, unweighed, uncounted, pairedGrams, pairedFruit, heaviestFruitG, firstPicked, lastPicked,
         iif(pooled, exists (select 1 ${siblings}), true) as hasPlants,
-        iif(pooled, (select min(sibling.transplantDate) ${siblings}), transplantDate) as planted,
-        (select min(date) from harvest where harvest.plantId = plant.id) as firstPicked,
-        (select max(date) from harvest where harvest.plantId = plant.id) as lastPicked
+        iif(pooled, (select min(sibling.transplantDate) ${siblings}), transplantDate) as planted
       from plant left join plantTotal on plantTotal.plantId = plant.id where ${plantsIn(scope)}
     )
     select ${columns}, ${TOTALS},

@@ -18,11 +18,10 @@ async function pickingWindows(
   db: Db,
   seasonId?: string,
 ): Promise<{ varietyId: string; days: number | null }[]> {
-  const picked = sql`from harvest where plantId = plant.id`;
   const { rows } = await sql<{ varietyId: string; days: number | null }>`
     select varietyId, avg(days) as days from (
-      select varietyId, julianday(max((select max(date) ${picked}))) - julianday(min((select min(date) ${picked}))) + 1 as days
-      from plant where ${plantsIn({ seasonId })} group by seasonId, varietyId
+      select varietyId, julianday(max(lastPicked)) - julianday(min(firstPicked)) + 1 as days
+      from plant join plantTotal on plantId = plant.id where ${plantsIn({ seasonId })} group by seasonId, varietyId
     ) group by varietyId`.execute(db);
   return rows;
 }

@@ -85,3 +85,10 @@ export async function suggestedAwards(db: Db, seasonId: string): Promise<Partial
     bestNewcomer: tasted.find(({ varietyId }) => !old.has(varietyId)),
   };
 }
+
+export async function awardStanding(
+  db: Db,
+  seasonId: string,
+): Promise<{ given: Highlight[]; suggested: Partial<Record<Award, Suggestion>> }> {
+  return { given: await highlights(db, seasonId), suggested: await suggestedAwards(db, seasonId) };
+}

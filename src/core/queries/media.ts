@@ -1,8 +1,8 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { MEDIA_OWNERS } from '../domain/vocabulary';
 import { type Db, listOf } from '../store/database';
-import type { Shown } from '../store/schema';
+import type { Schema, Shown } from '../store/schema';
 
 export interface MediaOwner {
   ownerType: (typeof MEDIA_OWNERS)[number];
@@ -29,19 +29,19 @@ export function mediaOf(db: Db, ownerIds: readonly string[]): Promise<Media[]> {
     .execute();
 }
 
-function ownersOf({ ownerType, ownerId }: MediaOwner): RawBuilder<string> {
-  return ownerType === 'variety'
-    ? sql<string>`(select ${ownerId} union all select id from plant where varietyId = ${ownerId})`
-    : sql<string>`(${ownerId})`;
+/** A variety's gallery gathers its plants' photos from every season. */
+function photosOf(db: Db, { ownerType, ownerId }: MediaOwner): SelectQueryBuilder<Schema, 'media', object> {
+  const owners =
+    ownerType === 'variety'
+      ? sql<string>`(select ${ownerId} union all select id from plant where varietyId = ${ownerId})`
+      : sql<string>`(${ownerId})`;
+  return db.selectFrom('media').where('ownerId', 'in', owners).where('kind', '=', 'photo');
 }
 
-/** Latest first. A variety's gallery gathers its plants' photos from every season. */
+/** Latest first. */
 export function gallery(db: Db, owner: MediaOwner, limit: number = -1): Promise<GalleryPhoto[]> {
-  return db
-    .selectFrom('media')
+  return photosOf(db, owner)
     .select(['id', 'date', 'caption', 'photoRole', 'createdAt', UPLOAD_STATE.as('uploadState')])
-    .where('ownerId', 'in', ownersOf(owner))
-    .where('kind', '=', 'photo')
     .orderBy('date', 'desc')
     .orderBy('createdAt', 'desc')
     .limit(limit)
@@ -55,18 +55,31 @@ export function firstPhotoOf(table: string): RawBuilder<string | null> {
   >`(select media.id from media where ownerId = ${sql.ref(`${table}.id`)} and kind = 'photo' order by media.createdAt limit 1)`;
 }
 
-export async function ownerName(
-  db: Db,
-  { ownerType, ownerId }: MediaOwner,
-): Promise<{ name: string; seasonId: string | null } | null> {
-  const queries: Partial<
-    Record<MediaOwner['ownerType'], RawBuilder<{ name: string; seasonId: string | null }>>
-  > = {
+export interface GalleryOwner {
+  name: string;
+  seasonId: string | null;
+}
+
+export async function galleryOwner(db: Db, { ownerType, ownerId }: MediaOwner): Promise<GalleryOwner | null> {
+  const queries: Partial<Record<MediaOwner['ownerType'], RawBuilder<GalleryOwner>>> = {
     plant: sql`select label as name, seasonId from plant where id = ${ownerId}`,
     season: sql`select name, id as seasonId from season where id = ${ownerId}`,
     variety: sql`select name, null as seasonId from variety where id = ${ownerId}`,
   };
   return (await queries[ownerType]?.execute(db))?.rows[0] ?? null;
+}
+
+/** The latest `limit` photos of a gallery, with whose it is and how many it has. */
+export async function galleryPage(
+  db: Db,
+  owner: MediaOwner,
+  limit: number,
+): Promise<(GalleryOwner & { count: number; photos: GalleryPhoto[] }) | null> {
+  const named = await galleryOwner(db, owner);
+  const { count } = await photosOf(db, owner)
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return named && { ...named, count, photos: await gallery(db, owner, limit) };
 }
 
 /** The bytes that the records take, and those of the photos and clips that they describe. */

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Db } from '../store/database';
+import { JUDGES_PLANTS } from '../store/tables/journal';
 
 export interface Tastings {
   varietyId: string;
@@ -17,7 +18,7 @@ export async function tastingsByVariety(db: Db, seasonId?: string): Promise<Tast
     with said as (
       select distinct entry.rowid, varietyId, flavour, problems
       from entry cross join json_each(plantIds) link cross join plant on plant.id = link.value
-      where (flavour is not null or problems != '[]') and ${seasonId === undefined ? sql`true` : sql`entry.seasonId = ${seasonId}`}
+      where ${sql.raw(JUDGES_PLANTS)} and ${seasonId === undefined ? sql`true` : sql`entry.seasonId = ${seasonId}`}
     )
     select varietyId, avg(flavour) as flavour, count(flavour) as tastings,
       json_group_array(json(problems)) filter (where problems != '[]') as problems

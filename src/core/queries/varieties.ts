@@ -7,6 +7,7 @@ import { canonicalId } from './canonical-id';
 import { type Performance, performanceBy, totalsBy } from './figures';
 import { seasons } from './seasons';
 import type { VarietyName } from './variety-names';
+import { type Verdict, verdictOf } from './verdicts';
 
 export type Variety = Shown<'variety'>;
 export type VarietyListing = VarietyName & { seasons: number; plants: number; grams: number | null };
@@ -39,20 +40,25 @@ export async function varietyNamed(db: Db, name: string): Promise<Variety | null
 }
 
 export interface VarietyHistory {
+  variety: Variety;
+  verdict: Verdict | null;
   lifetime: Performance | undefined;
   /** Oldest first. */
   seasons: (Performance & { seasonId: string; name: string })[];
 }
 
-export async function varietyHistory(db: Db, varietyId: string): Promise<VarietyHistory> {
+export async function varietyHistory(db: Db, id: string): Promise<VarietyHistory | null> {
+  const variety = await varietyById(db, id);
+  if (!variety) return null;
+  const varietyId = variety.id;
   const [lifetime] = await performanceBy(db, ['varietyId'], { varietyId });
   const yearly = await performanceBy(db, ['seasonId'], { varietyId });
   const inOrder = (await seasons(db))
     .reverse()
-    .flatMap(({ id, name }) =>
-      yearly.filter(({ seasonId }) => seasonId === id).map((row) => ({ ...row, name })),
+    .flatMap((season) =>
+      yearly.filter(({ seasonId }) => seasonId === season.id).map((row) => ({ ...row, name: season.name })),
     );
-  return { lifetime, seasons: inOrder };
+  return { variety, verdict: await verdictOf(db, varietyId), lifetime, seasons: inOrder };
 }
 
 export async function varietyReferences(

@@ -1,6 +1,7 @@
 import type { Db } from '../store/database';
 import { type Scope, type Totals, totals } from './figures';
 import { harvestLog, heaviestTomatoes, type LoggedHarvest } from './harvests';
+import { type VarietyName, varietyNames } from './variety-names';
 
 type View = 'log' | 'heaviest';
 
@@ -10,10 +11,11 @@ export async function yields(
   scope: Scope,
   view: View,
   logLimit: number,
-): Promise<{ view: View; totals: Totals; harvests: LoggedHarvest[] }> {
+): Promise<{ view: View; totals: Totals; harvests: LoggedHarvest[]; varieties: VarietyName[] }> {
   return {
     view,
     totals: await totals(db, scope),
     harvests: await (view === 'log' ? harvestLog(db, scope, logLimit) : heaviestTomatoes(db, scope)),
+    varieties: await varietyNames(db, scope.seasonId),
   };
 }

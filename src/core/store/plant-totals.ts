@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import type { IsoDate } from '../domain/dates';
 import { type Db, listOf } from './database';
 
 /** The sums of one plant's harvests. Every larger total adds these up, so ten seasons sum as fast as one. */
@@ -15,6 +16,8 @@ export interface PlantTotal {
   pairedGrams: number | null;
   pairedFruit: number | null;
   heaviestFruitG: number | null;
+  firstPicked: IsoDate;
+  lastPicked: IsoDate;
 }
 
 const SUMS: Record<keyof PlantTotal, string> = {
@@ -27,6 +30,8 @@ const SUMS: Record<keyof PlantTotal, string> = {
   pairedGrams: 'sum(totalWeightG) filter (where fruitCount is not null)',
   pairedFruit: 'sum(fruitCount) filter (where totalWeightG is not null)',
   heaviestFruitG: 'max(heaviestFruitG)',
+  firstPicked: 'min(date)',
+  lastPicked: 'max(date)',
 };
 
 export const PLANT_TOTAL_TABLE = `create table plantTotal (${Object.keys(SUMS).join(', ')}, primary key (plantId)) without rowid`;

@@ -19,9 +19,10 @@ function definitions(): string[] {
       `create table "${name}" (${columnsOf(table)
         .map((column) => `"${column}"`)
         .join(', ')}, primary key (id))`,
-      ...(table.indexes ?? []).map(
-        (columns, index) => `create index ${name}_${index} on "${name}" (${columns})`,
-      ),
+      ...(table.indexes ?? []).map((index, at) => {
+        const [columns, rows] = index.split(' where ');
+        return `create index ${name}_${at} on "${name}" (${columns})${rows ? ` where ${rows}` : ''}`;
+      }),
     ]),
   ];
 }

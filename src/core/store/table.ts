@@ -15,6 +15,7 @@ export interface Table<F, Derived> {
   parent?: keyof F & string;
   /** Columns of the read model that are worked out from the payload. */
   derived?: { [Name in keyof Derived]: (fields: F) => Derived[Name] };
+  /** The columns of each, which may be followed by ` where ` and the rows that it is limited to. */
   indexes?: string[];
   /** Records with the same key are twins, made apart from each other, and read as one. */
   twinKey?: (fields: F, canonical: Canonical) => string;

@@ -9,7 +9,7 @@ import { Notice } from '@/ui/notice';
 
 import { reportFailure } from '../shell/report-failure';
 import { useJournal } from '../shell/services';
-import { useEntitlement } from '../shell/standing';
+import { useEntitlement, useToday } from '../shell/standing';
 import { useLive } from '../shell/use-live';
 import { useSync } from '../sync/sync-state';
 
@@ -40,6 +40,6 @@ export function BackupReminder(): ReactElement | null {
     ({ folder, result }) => folder === null || (result !== null && result.state !== 'synced'),
   );
   const { firstUseDate } = useEntitlement();
-  const since = addDays(useJournal().today(), -QUIET_DAYS);
+  const since = addDays(useToday(), -QUIET_DAYS);
   return unsynced && firstUseDate && firstUseDate <= since ? <Reminder since={since} /> : null;
 }

@@ -7,14 +7,14 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { countOf } from '@/core/domain/numbers';
 import { garden } from '@/core/queries/garden';
 import type { Season } from '@/core/queries/seasons';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, Row } from '@/ui/layout';
+import { Column, Row, useRoom } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Menu } from '@/ui/menu';
 import { SearchField } from '@/ui/search-field';
@@ -42,15 +42,13 @@ const renderItem = ({ item }: { item: GardenItem }): ReactElement =>
 const keyOf = (item: GardenItem): string => item.key;
 const typeOf = (item: GardenItem): string => item.type;
 
-export const GardenScreen = withSeason(function Garden({ season }: { season: Season }): ReactElement {
+function Garden({ season }: { season: Season }): ReactElement {
   const regions = useLive(garden, season.id);
   const edit = useEdit(season);
+  const { columns } = useRoom();
   const [search, setSearch] = useState('');
   const [showArchived, setShowArchived] = useState(false);
-  const items = useMemo(
-    () => gardenItems(regions ?? [], search, showArchived),
-    [regions, search, showArchived],
-  );
+  const items = gardenItems(regions ?? [], search, showArchived);
   const plants = regions?.flatMap((region) => region.plants) ?? [];
   const archived = plants.filter((plant) => plant.status === 'archived').length;
   const growing = plants.some((plant) => plant.status === 'growing' && !plant.pooled);
@@ -125,6 +123,7 @@ export const GardenScreen = withSeason(function Garden({ season }: { season: Sea
       {regions && (
         <List
           data={items}
+          columns={columns}
           renderItem={renderItem}
           keyExtractor={keyOf}
           getItemType={typeOf}
@@ -146,4 +145,6 @@ export const GardenScreen = withSeason(function Garden({ season }: { season: Sea
       )}
     </TabScreen>
   );
-});
+}
+
+export const GardenScreen = withSeason(Garden);

@@ -20,7 +20,7 @@ import { useRun } from '../shell/use-run';
 import { withSeason } from '../shell/with-season';
 import { RegionSheet } from './region-sheet';
 
-export const RegionsScreen = withSeason(function Regions({ season }: { season: Season }): ReactElement {
+function Regions({ season }: { season: Season }): ReactElement {
   const regions = useLive(garden, season.id)?.flatMap(({ id, name, plants }) =>
     id ? [{ id, name, plants: plants.length }] : [],
   );
@@ -84,4 +84,6 @@ export const RegionsScreen = withSeason(function Regions({ season }: { season: S
       )}
     </Screen>
   );
-});
+}
+
+export const RegionsScreen = withSeason(Regions);

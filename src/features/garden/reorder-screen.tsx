@@ -15,7 +15,7 @@ import { withSeason } from '../shell/with-season';
 import { regionItems } from './garden-items';
 import { RegionHeading } from './region-heading';
 
-export const ReorderScreen = withSeason(function Reorder({ season }: { season: Season }): ReactElement {
+function Reorder({ season }: { season: Season }): ReactElement {
   const run = useRun();
   // Empty regions are listed too, so that a plant can be dragged into one.
   const items = (useLive(garden, season.id) ?? []).flatMap((region) =>
@@ -60,4 +60,6 @@ export const ReorderScreen = withSeason(function Reorder({ season }: { season: S
       />
     </Screen>
   );
-});
+}
+
+export const ReorderScreen = withSeason(Reorder);

@@ -22,8 +22,7 @@ import { useRun } from '../shell/use-run';
 import { withSeason } from '../shell/with-season';
 import { PlantChecklist } from './plant-checklist';
 
-/** Chooses several plants, to move, archive or write about together. */
-export const SelectScreen = withSeason(function SelectPlants({ season }: { season: Season }): ReactElement {
+function SelectPlants({ season }: { season: Season }): ReactElement {
   const { archived: showArchived } = useLocalSearchParams<{ archived?: string }>();
   const regions = useLive(garden, season.id);
   const run = useRun();
@@ -86,4 +85,7 @@ export const SelectScreen = withSeason(function SelectPlants({ season }: { seaso
       )}
     </Screen>
   );
-});
+}
+
+/** Chooses several plants, to move, archive or write about together. */
+export const SelectScreen = withSeason(SelectPlants);

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Circle, Text as SvgText } from 'react-native-svg';
 
 import { formatNumber } from '@/core/domain/numbers';
 import { formatWeight } from '@/core/domain/weight';
 import type { Contender } from '@/core/queries/grow-again';
 import { AXIS_FONT, axisUnit, Plot, type Scale } from '@/ui/charts/plot';
+import { Circle, SvgText } from '@/ui/svg';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { fruitColors } from '@/ui/tokens';

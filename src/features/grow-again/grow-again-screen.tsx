@@ -7,7 +7,6 @@ import { countOf, formatNumber, UNKNOWN } from '@/core/domain/numbers';
 import { FRUIT_TYPES, problemName } from '@/core/domain/vocabulary';
 import { type Contender, contenders } from '@/core/queries/grow-again';
 import { keepers } from '@/core/queries/next-season';
-import { seasons } from '@/core/queries/seasons';
 import { Button } from '@/ui/button';
 import { wordOptions } from '@/ui/choice';
 import { EmptyState } from '@/ui/empty-state';
@@ -19,12 +18,12 @@ import { Select } from '@/ui/select';
 import { TomatoMark } from '@/ui/tomato-mark';
 
 import { usePerformanceFigures } from '../seasons/performance-figures';
-import { useJournal } from '../shell/services';
+import { useSeasons, useToday } from '../shell/standing';
 import { useEdit } from '../shell/use-edit';
 import { useLive } from '../shell/use-live';
 import { FlavourPlot } from './flavour-plot';
 import { ShoppingList } from './shopping-list';
-import { VerdictControls } from './verdict-card';
+import { VerdictControls } from './verdict-controls';
 
 const TYPES = [{ value: null, label: 'All types' }, ...wordOptions(FRUIT_TYPES)];
 
@@ -76,12 +75,20 @@ function useFigures(): Figure<Contender>[] {
   ];
 }
 
+function ShoppingFooter(): ReactElement {
+  const wanted = useLive(keepers, yearOf(useToday())) ?? [];
+  return (
+    <ListHeader>
+      <ShoppingList keepers={wanted} />
+    </ListHeader>
+  );
+}
+
 export function GrowAgainScreen(): ReactElement {
   const [seasonId, setSeasonId] = useState(useLocalSearchParams<{ seasonId?: string }>().seasonId);
   const [type, setType] = useState<Contender['fruitType']>(null);
   const all = useLive(contenders, seasonId);
-  const seasonOptions = (useLive(seasons) ?? []).map(({ id, name }) => ({ value: id, label: name }));
-  const wanted = useLive(keepers, yearOf(useJournal().today())) ?? [];
+  const seasonOptions = useSeasons().map(({ id, name }) => ({ value: id, label: name }));
   const figures = useFigures();
   const [sorted, sortControl] = useSorted(
     all?.filter(({ fruitType }) => !type || fruitType === type) ?? [],
@@ -106,6 +113,7 @@ export function GrowAgainScreen(): ReactElement {
       {all && (
         <List
           data={sorted}
+          rowHeight={300}
           keyExtractor={({ varietyId }) => varietyId}
           ListHeaderComponent={
             <ListHeader>
@@ -135,11 +143,7 @@ export function GrowAgainScreen(): ReactElement {
               />
             )
           }
-          ListFooterComponent={
-            <ListHeader>
-              <ShoppingList keepers={wanted} />
-            </ListHeader>
-          }
+          ListFooterComponent={<ShoppingFooter />}
           renderItem={({ item }) => (
             <FigureRow
               item={item}

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
@@ -6,6 +7,7 @@ import { deleteHarvest, editHarvest, logHarvest } from '@/core/commands/harvests
 import { harvestDateWarning } from '@/core/domain/harvest';
 import { isDate } from '@/core/domain/dates';
 import { formatWeight } from '@/core/domain/weight';
+import { garden } from '@/core/queries/garden';
 import { harvestById, type LoggedHarvest } from '@/core/queries/harvests';
 import { type PlantDetail, plantDetail } from '@/core/queries/plants';
 import { IconButton } from '@/ui/button';
@@ -21,8 +23,9 @@ import { FormScreen } from '../shell/form-screen';
 import { withoutRecord } from '../shell/missing-screen';
 import { useWeightUnit } from '../shell/preferences';
 import { useJournal } from '../shell/services';
+import { useSeasonWithId } from '../shell/standing';
 import { useForm } from '../shell/use-form';
-import { useLive } from '../shell/use-live';
+import { readAhead, useReadOnce } from '../shell/use-live';
 import { toastWithUndo } from '../shell/use-run';
 import {
   blankHarvest,
@@ -35,13 +38,19 @@ import { WeightField } from './weight-field';
 
 function HarvestForm({ plant, harvest }: { plant: PlantDetail; harvest?: LoggedHarvest }): ReactElement {
   const journal = useJournal();
+  const queries = useQueryClient();
   const unit = useWeightUnit();
+  const season = useSeasonWithId(plant.seasonId);
   const form = useForm<HarvestValues, string | void>({
     initial: harvest ? harvestValues(harvest, unit) : blankHarvest(journal.today()),
-    save: (values, changed) =>
-      harvest
+    async save(values, changed) {
+      const outcome = await (harvest
         ? journal.run(editHarvest, { id: harvest.id, ...harvestChanges(values, changed, unit) })
-        : journal.run(logHarvest, { plantId: plant.id, ...harvestInput(values, unit) }),
+        : journal.run(logHarvest, { plantId: plant.id, ...harvestInput(values, unit) }));
+      // So that the Garden comes back with the new total on it. It reports its own failure to read.
+      await readAhead(queries, journal.db, garden, plant.seasonId).catch(() => {});
+      return outcome;
+    },
     onSaved({ before }, values) {
       goBack();
       const weight = formatWeight(harvestInput(values, unit).totalWeightG, unit);
@@ -70,7 +79,7 @@ function HarvestForm({ plant, harvest }: { plant: PlantDetail; harvest?: LoggedH
         )
       }
     >
-      <ArchivedNotice season={plant.season} />
+      {season && <ArchivedNotice season={season} />}
       <TextField
         large
         label="Fruit count"
@@ -100,7 +109,7 @@ function PlantHarvestForm({
   plantId: string;
   harvest?: LoggedHarvest;
 }): ReactElement | null {
-  const plant = useLive(plantDetail, plantId);
+  const plant = useReadOnce(plantDetail, plantId);
   return plant ? <HarvestForm plant={plant} harvest={harvest} /> : withoutRecord(plant, 'plant');
 }
 
@@ -109,7 +118,7 @@ export function LogHarvestScreen(): ReactElement {
 }
 
 export function EditHarvestScreen(): ReactElement | null {
-  const harvest = useLive(harvestById, useLocalSearchParams<{ id: string }>().id);
+  const harvest = useReadOnce(harvestById, useLocalSearchParams<{ id: string }>().id);
   return harvest ? (
     <PlantHarvestForm plantId={harvest.plantId} harvest={harvest} />
   ) : (

@@ -94,13 +94,11 @@ function AwardForm({
   );
 }
 
-export const AwardEditor = withSeasonParam(function EditAward({
-  season,
-}: {
-  season: Season;
-}): ReactElement | null {
+function EditAward({ season }: { season: Season }): ReactElement | null {
   const { award } = useLocalSearchParams<{ award: Award }>();
   const given = useLive(givenAward, season.id, award);
   if (!(award in AWARD_NAMES)) return <MissingScreen name="award" />;
   return given ? <AwardForm season={season} award={award} {...given} /> : null;
-});
+}
+
+export const AwardEditor = withSeasonParam(EditAward);

@@ -8,7 +8,7 @@ import { AWARD_NAMES } from '@/core/domain/awards';
 import { formatDay } from '@/core/domain/dates';
 import { countOf, formatNumber } from '@/core/domain/numbers';
 import { AWARDS } from '@/core/domain/vocabulary';
-import { highlights, suggestedAwards, type Suggestion } from '@/core/queries/highlights';
+import { awardStanding, type Suggestion } from '@/core/queries/highlights';
 import type { Season } from '@/core/queries/seasons';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -33,8 +33,7 @@ function reason({ because }: Suggestion, weigh: (grams: number) => string): stri
 }
 
 export function AwardList({ season }: { season: Season }): ReactElement | null {
-  const given = useLive(highlights, season.id);
-  const suggested = useLive(suggestedAwards, season.id);
+  const { given, suggested } = useLive(awardStanding, season.id) ?? {};
   const weigh = useWeigh();
   const edit = useEdit(season);
   const run = useRun();
@@ -87,15 +86,13 @@ export function AwardList({ season }: { season: Season }): ReactElement | null {
   );
 }
 
-export const HighlightsScreen = withSeasonParam(function Highlights({
-  season,
-}: {
-  season: Season;
-}): ReactElement {
+function Highlights({ season }: { season: Season }): ReactElement {
   return (
     <Screen title="Highlights" subtitle={season.name}>
       <ArchivedNotice season={season} />
       <AwardList season={season} />
     </Screen>
   );
-});
+}
+
+export const HighlightsScreen = withSeasonParam(Highlights);

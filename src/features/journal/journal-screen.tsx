@@ -15,11 +15,7 @@ import { useLive } from '../shell/use-live';
 import { withSeasonParam } from '../shell/with-season-param';
 import { EntryCard } from './entry-card';
 
-export const JournalScreen = withSeasonParam(function SeasonJournal({
-  season,
-}: {
-  season: Season;
-}): ReactElement {
+function SeasonJournal({ season }: { season: Season }): ReactElement {
   const [search, setSearch] = useState('');
   const [limit, setLimit] = useState(20);
   const entries = useLive(timeline, { seasonId: season.id, search }, limit);
@@ -41,6 +37,7 @@ export const JournalScreen = withSeasonParam(function SeasonJournal({
       {entries && (
         <List
           data={entries}
+          rowHeight={120}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <EntryCard entry={item} season={season} />}
           onEndReached={() => entries.length === limit && setLimit(limit * 2)}
@@ -66,4 +63,6 @@ export const JournalScreen = withSeasonParam(function SeasonJournal({
       )}
     </Screen>
   );
-});
+}
+
+export const JournalScreen = withSeasonParam(SeasonJournal);

@@ -1,12 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { addPhotos } from '@/core/commands/media';
 import { countOf } from '@/core/domain/numbers';
-import { gallery, type MediaOwner, ownerName } from '@/core/queries/media';
-import { seasonById } from '@/core/queries/seasons';
+import { galleryPage, type MediaOwner } from '@/core/queries/media';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
@@ -14,14 +13,16 @@ import { Screen } from '@/ui/screen';
 import { space, WIDTH } from '@/ui/tokens';
 
 import { withoutRecord } from '../shell/missing-screen';
+import { useSeasonWithId } from '../shell/standing';
 import { useEdit } from '../shell/use-edit';
 import { useLive } from '../shell/use-live';
 import { useRun } from '../shell/use-run';
 import { PhotoTile } from './photo-tile';
 import { usePhotoPicker } from './use-photo-picker';
 
+const FIRST_PAGE = 60;
 const MOST_AT_ONCE = 30;
-const TILE = { padding: space.xs };
+const TILE = { paddingVertical: space.xs };
 
 export function openGallery({ ownerType, ownerId }: MediaOwner): void {
   router.push(`/gallery?ownerType=${ownerType}&ownerId=${ownerId}`);
@@ -31,13 +32,13 @@ export function openGallery({ ownerType, ownerId }: MediaOwner): void {
 export function GalleryScreen(): ReactElement | null {
   const { ownerType, ownerId } = useLocalSearchParams<Pick<MediaOwner, keyof MediaOwner>>();
   const owner = { ownerType, ownerId };
-  const named = useLive(ownerName, owner);
-  const photos = useLive(gallery, owner);
-  const edit = useEdit(useLive(seasonById, named?.seasonId ?? ''));
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const page = useLive(galleryPage, owner, limit);
+  const edit = useEdit(useSeasonWithId(page?.seasonId));
   const run = useRun();
   const picker = usePhotoPicker();
   const columns = Math.max(3, Math.floor(Math.min(useWindowDimensions().width, WIDTH.wide) / 180));
-  if (!named) return withoutRecord(named, 'gallery');
+  if (!page) return withoutRecord(page, 'gallery');
   const add = (): void =>
     picker.ask({
       title: 'Add photos',
@@ -49,7 +50,7 @@ export function GalleryScreen(): ReactElement | null {
       wide
       scroll={false}
       title="Photo Gallery"
-      subtitle={`${named.name} · ${countOf(photos?.length ?? 0, 'photo')}`}
+      subtitle={`${page.name} · ${countOf(page.count, 'photo')}`}
       footer={
         <>
           {picker.status}
@@ -57,17 +58,18 @@ export function GalleryScreen(): ReactElement | null {
         </>
       }
     >
-      {photos && (
-        <List
-          data={photos}
-          numColumns={columns}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <PhotoTile captioned photo={item} owner={owner} style={TILE} />}
-          ListEmptyComponent={
-            <EmptyState title="No photos yet" message="Add one from the camera or your library." />
-          }
-        />
-      )}
+      <List
+        data={page.photos}
+        onEndReached={() => page.photos.length === limit && setLimit(limit * 2)}
+        columns={columns}
+        columnGap="sm"
+        rowHeight={150}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <PhotoTile captioned photo={item} owner={owner} style={TILE} />}
+        ListEmptyComponent={
+          <EmptyState title="No photos yet" message="Add one from the camera or your library." />
+        }
+      />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { addPhotos } from '@/core/commands/media';
 import { countOf } from '@/core/domain/numbers';
-import { gallery } from '@/core/queries/media';
+import type { GalleryPhoto } from '@/core/queries/media';
 import type { PlantDetail } from '@/core/queries/plants';
 import { Button, IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -15,7 +15,6 @@ import { radius } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { useEdit } from '../shell/use-edit';
-import { useLive } from '../shell/use-live';
 import { useRun } from '../shell/use-run';
 import { openGallery } from './gallery-screen';
 import { PhotoTile } from './photo-tile';
@@ -42,10 +41,16 @@ const useStyles = themedStyles((colors) => ({
   replace: { position: 'absolute', top: 2, right: 2, backgroundColor: colors.card },
 }));
 
-export function PlantPhotos({ plant }: { plant: PlantDetail }): ReactElement {
+export function PlantPhotos({
+  plant,
+  photos,
+}: {
+  plant: PlantDetail;
+  photos: readonly GalleryPhoto[];
+}): ReactElement {
   const styles = useStyles();
   const owner = { ownerType: 'plant', ownerId: plant.id } as const;
-  const photos = [...(useLive(gallery, owner) ?? [])].sort((a, b) => b.createdAt - a.createdAt);
+  const lastAddedFirst = [...photos].sort((a, b) => b.createdAt - a.createdAt);
   const { cramped } = useRoom();
   const picker = usePhotoPicker();
   const edit = useEdit(plant.season);
@@ -63,7 +68,7 @@ export function PlantPhotos({ plant }: { plant: PlantDetail }): ReactElement {
     >
       <Row wrap style={styles.slots}>
         {SLOTS.map(([photoRole, name]) => {
-          const photo = photos.find((each) => each.photoRole === photoRole);
+          const photo = lastAddedFirst.find((each) => each.photoRole === photoRole);
           const add = (): void =>
             edit(() =>
               picker.ask({

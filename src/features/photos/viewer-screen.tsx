@@ -9,7 +9,7 @@ import { type ReactElement, useState } from 'react';
 
 import { captionPhoto, deletePhoto } from '@/core/commands/media';
 import { formatDate } from '@/core/domain/dates';
-import { gallery, type GalleryPhoto, type MediaOwner } from '@/core/queries/media';
+import { gallery, galleryOwner, type GalleryPhoto, type MediaOwner } from '@/core/queries/media';
 import { IconButton } from '@/ui/button';
 import { goBack } from '@/ui/go-back';
 import { Column, Row } from '@/ui/layout';
@@ -21,6 +21,7 @@ import { UNZOOMED, Zoomable, ZOOMED } from '@/ui/zoomable';
 import { FormSheet } from '../shell/form-screen';
 import { withoutRecord } from '../shell/missing-screen';
 import { useJournal } from '../shell/services';
+import { useSeasonWithId } from '../shell/standing';
 import { useEdit } from '../shell/use-edit';
 import { useForm } from '../shell/use-form';
 import { useLive } from '../shell/use-live';
@@ -53,7 +54,7 @@ export function ViewerScreen(): ReactElement | null {
   } = useLocalSearchParams<Pick<MediaOwner, keyof MediaOwner> & { id: string }>();
   const photos = useLive(gallery, { ownerType, ownerId });
   const run = useRun();
-  const edit = useEdit();
+  const edit = useEdit(useSeasonWithId(useLive(galleryOwner, { ownerType, ownerId })?.seasonId));
   const [id, setId] = useState(firstId);
   const [zoom, setZoom] = useState(UNZOOMED);
   const [captioning, setCaptioning] = useState(false);

@@ -88,11 +88,9 @@ function ManyPlantsForm({ seasonId, regionId }: { seasonId: string; regionId: st
   );
 }
 
-export const ManyPlantsScreen = withSeason(function ManyPlants({
-  season,
-}: {
-  season: Season;
-}): ReactElement | null {
+function ManyPlants({ season }: { season: Season }): ReactElement | null {
   const defaults = useLive(newPlantDefaults, season.id);
   return defaults ? <ManyPlantsForm seasonId={season.id} regionId={defaults.regionId} /> : null;
-});
+}
+
+export const ManyPlantsScreen = withSeason(ManyPlants);

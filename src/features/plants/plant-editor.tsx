@@ -112,14 +112,12 @@ function PlantForm({ seasonId, plant }: { seasonId: string; plant: Partial<Plant
   );
 }
 
-export const NewPlantScreen = withSeason(function NewPlant({
-  season,
-}: {
-  season: Season;
-}): ReactElement | null {
+function NewPlant({ season }: { season: Season }): ReactElement | null {
   const defaults = useLive(newPlantDefaults, season.id);
   return defaults ? <PlantForm seasonId={season.id} plant={defaults} /> : null;
-});
+}
+
+export const NewPlantScreen = withSeason(NewPlant);
 
 export function EditPlantScreen(): ReactElement | null {
   const plant = useLive(plantDetail, useLocalSearchParams<{ id: string }>().id);

@@ -12,13 +12,13 @@ export function PlantFacts({
   figures,
 }: {
   plant: PlantDetail;
-  figures: Performance | undefined;
+  figures: Performance;
 }): ReactElement | null {
-  const days = figures?.daysToMaturity ?? null;
+  const days = figures.daysToMaturity;
   const facts = [
     plant.pooled && 'Holds the harvests that were recorded by variety. It counts as no plant.',
     plant.transplantDate && `Transplanted ${formatDate(plant.transplantDate)}`,
-    figures?.firstHarvestDate &&
+    figures.firstHarvestDate &&
       `First harvest ${formatDate(figures.firstHarvestDate)}${days === null ? '' : `, after ${countOf(days, 'day')}`}`,
     plant.died &&
       `Died${plant.diedDate ? ` ${formatDate(plant.diedDate)}` : ''}${plant.deathCause ? `: ${plant.deathCause}` : ''}`,

@@ -1,21 +1,24 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { countOf } from '@/core/domain/numbers';
-import { harvestLog } from '@/core/queries/harvests';
+import type { LoggedHarvest } from '@/core/queries/harvests';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 
 import { HarvestRow } from '../harvests/harvest-row';
-import { useLive } from '../shell/use-live';
 
-const FIRST_SHOWN = 5;
 const PAGE = 50;
 
-export function PlantHarvests({ plantId, count }: { plantId: string; count: number }): ReactElement {
-  const [limit, setLimit] = useState(FIRST_SHOWN);
-  const harvests = useLive(harvestLog, { plantId }, limit) ?? [];
+interface PlantHarvestsProps {
+  /** The latest few of `count`. */
+  harvests: readonly LoggedHarvest[];
+  count: number;
+  onShow: (limit: number) => void;
+}
+
+export function PlantHarvests({ harvests, count, onShow }: PlantHarvestsProps): ReactElement {
   return (
     <Section title="Harvests">
       {count === 0 && (
@@ -26,11 +29,11 @@ export function PlantHarvests({ plantId, count }: { plantId: string; count: numb
           <HarvestRow key={harvest.id} harvest={harvest} ofPlant />
         ))}
       </Column>
-      {count > limit && (
+      {count > harvests.length && (
         <Button
           kind="quiet"
-          label={`Show ${countOf(Math.min(PAGE, count - limit), 'earlier harvest')}`}
-          onPress={() => setLimit(limit + PAGE)}
+          label={`Show ${countOf(Math.min(PAGE, count - harvests.length), 'earlier harvest')}`}
+          onPress={() => onShow(harvests.length + PAGE)}
         />
       )}
     </Section>

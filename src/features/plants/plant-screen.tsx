@@ -2,10 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { performanceBy } from '@/core/queries/figures';
-import { plantDetail } from '@/core/queries/plants';
+import { plantStory } from '@/core/queries/plant-story';
+import { BelowFold } from '@/ui/below-fold';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -22,12 +22,15 @@ import { PlantFacts } from './plant-facts';
 import { PlantHarvests } from './plant-harvests';
 import { PlantMenu } from './plant-menu';
 
+const FIRST_HARVESTS = 5;
+
 export function PlantScreen(): ReactElement | null {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const plant = useLive(plantDetail, id);
-  const figures = useLive(performanceBy<'plantId'>, ['plantId'], { plantId: id })?.[0];
-  const edit = useEdit(plant?.season);
-  if (!plant) return withoutRecord(plant, 'plant');
+  const [harvestLimit, setHarvestLimit] = useState(FIRST_HARVESTS);
+  const story = useLive(plantStory, id, harvestLimit);
+  const edit = useEdit(story?.plant.season);
+  if (!story) return withoutRecord(story, 'plant');
+  const { plant, figures, photos, harvests } = story;
 
   return (
     <Screen
@@ -40,7 +43,7 @@ export function PlantScreen(): ReactElement | null {
             icon={Pencil}
             onPress={() => edit(() => router.push(`/plant/${id}/edit`))}
           />
-          <PlantMenu plant={plant} harvests={figures?.harvests ?? 0} />
+          <PlantMenu plant={plant} harvests={figures.harvests} />
         </>
       }
       footer={
@@ -66,13 +69,15 @@ export function PlantScreen(): ReactElement | null {
     >
       <ArchivedNotice season={plant.season} />
       <Column gap="md">
-        {figures && <TotalsCards totals={figures} />}
+        <TotalsCards totals={figures} />
         <PlantFacts plant={plant} figures={figures} />
         <PlantTasting plant={plant} />
       </Column>
-      <PlantPhotos plant={plant} />
-      {figures && <PlantHarvests plantId={id} count={figures.harvests} />}
-      <PlantTimeline plant={plant} />
+      <PlantPhotos plant={plant} photos={photos} />
+      <PlantHarvests harvests={harvests} count={figures.harvests} onShow={setHarvestLimit} />
+      <BelowFold>
+        <PlantTimeline plant={plant} />
+      </BelowFold>
     </Screen>
   );
 }

@@ -38,7 +38,7 @@ export function RecipesScreen(): ReactElement {
       }
     >
       <List
-        data={shown}
+        data={shown ?? []}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
           <ListHeader>

@@ -12,7 +12,7 @@ import { toast } from '@/ui/toast';
 import { useWeigh } from '../shell/preferences';
 import { useJournal } from '../shell/services';
 import { useEdit } from '../shell/use-edit';
-import { useLive, useLiveWhile } from '../shell/use-live';
+import { useLive, useReadOnce } from '../shell/use-live';
 import { withSeason } from '../shell/with-season';
 import { PickingScreen } from './picking-screen';
 import { RecordBanner } from './record-banner';
@@ -124,14 +124,10 @@ function Walk({
   );
 }
 
-export const RoundScreen = withSeason(function PickingRound({
-  season,
-}: {
-  season: Season;
-}): ReactElement | null {
+function PickingRound({ season }: { season: Season }): ReactElement | null {
   // Read once: the walk keeps its plants, and no save waits for the whole garden to be read again.
-  const [loaded, setLoaded] = useState(false);
-  const opening = useLiveWhile(!loaded, roundOpening, season.id);
-  if (opening && !loaded) setLoaded(true);
+  const opening = useReadOnce(roundOpening, season.id);
   return opening ? <Walk season={season} {...opening} /> : null;
-});
+}
+
+export const RoundScreen = withSeason(PickingRound);

@@ -1,26 +1,26 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { countOf, formatNumber } from '@/core/domain/numbers';
 import type { Totals } from '@/core/queries/figures';
 import { comparedSeasons } from '@/core/queries/season-figures';
-import { seasons } from '@/core/queries/seasons';
+import { BelowFold } from '@/ui/below-fold';
 import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
-import { FigureRow, SomeRows } from '@/ui/figure-table';
+import { FigureRow } from '@/ui/figure-table';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { TomatoMark } from '@/ui/tomato-mark';
 
 import { useWeigh } from '../shell/preferences';
+import { useSeasons } from '../shell/standing';
 import { useLive } from '../shell/use-live';
 import { CumulativeChart } from './cumulative-chart';
+import { VarietyRows } from './variety-rows';
 
 const MOST_COMPARED = 3;
 
 export function CompareScreen(): ReactElement {
-  const all = useLive(seasons) ?? [];
+  const all = useSeasons();
   const [picked, setPicked] = useState<string[]>();
   const ids = picked ?? all.slice(0, 2).map(({ id }) => id);
   const compared = useLive(comparedSeasons, ids) ?? [];
@@ -61,7 +61,7 @@ export function CompareScreen(): ReactElement {
           <Chip key={id} role="checkbox" label={name} checked={ids.includes(id)} onPress={() => toggle(id)} />
         ))}
       </Row>
-      {all.length > 0 && ids.length < 2 && (
+      {ids.length < 2 && (
         <EmptyState title="Choose another season" message="Two or three seasons are shown side by side." />
       )}
       {ids.length > 1 && compared.length > 1 && (
@@ -79,20 +79,11 @@ export function CompareScreen(): ReactElement {
               />
             ))}
           </Column>
-          <Section title="Each variety">
-            <SomeRows
-              items={varieties}
-              render={(variety) => (
-                <FigureRow
-                  key={variety.varietyId}
-                  item={variety}
-                  figures={varietyFigures}
-                  leading={<TomatoMark color={variety.fruitColor} size={24} />}
-                  onPress={() => router.push(`/variety/${variety.varietyId}`)}
-                />
-              )}
-            />
-          </Section>
+          <BelowFold>
+            <Section title="Each variety">
+              <VarietyRows varieties={varieties} figures={varietyFigures} />
+            </Section>
+          </BelowFold>
         </>
       )}
     </Screen>

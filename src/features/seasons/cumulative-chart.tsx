@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import Svg, { Line, Polyline } from 'react-native-svg';
 
 import { formatWeight } from '@/core/domain/weight';
 import { cumulativeByWeek } from '@/core/domain/weeks';
@@ -7,6 +6,7 @@ import type { SeasonFigures } from '@/core/queries/season-figures';
 import type { Season } from '@/core/queries/seasons';
 import { axisUnit, Plot } from '@/ui/charts/plot';
 import { Column, Row } from '@/ui/layout';
+import { Line, Polyline, Svg } from '@/ui/svg';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 

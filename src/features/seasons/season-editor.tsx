@@ -29,11 +29,7 @@ export function SeasonDates({
   );
 }
 
-export const EditSeasonScreen = withSeasonParam(function SeasonForm({
-  season,
-}: {
-  season: Season;
-}): ReactElement {
+function SeasonForm({ season }: { season: Season }): ReactElement {
   const journal = useJournal();
   const form = useForm({
     initial: { name: season.name, startDate: season.startDate, endDate: season.endDate ?? '' },
@@ -47,4 +43,6 @@ export const EditSeasonScreen = withSeasonParam(function SeasonForm({
       <SeasonDates form={form} />
     </FormScreen>
   );
-});
+}
+
+export const EditSeasonScreen = withSeasonParam(SeasonForm);

@@ -13,16 +13,16 @@ import { countOf } from '@/core/domain/numbers';
 import { everyWeek } from '@/core/domain/weeks';
 import { seasonFigures, type VarietyInSeason } from '@/core/queries/season-figures';
 import type { Season } from '@/core/queries/seasons';
+import { BelowFold } from '@/ui/below-fold';
 import { Button } from '@/ui/button';
 import { WeightBars } from '@/ui/charts/weight-bars';
 import { Chip } from '@/ui/chip';
-import { FigureRow, SomeRows, useSorted } from '@/ui/figure-table';
+import { useSorted } from '@/ui/figure-table';
 import { Icon } from '@/ui/icon';
 import { Column, Columns, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Fold, Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { TomatoMark } from '@/ui/tomato-mark';
 
 import { TotalsCards } from '../harvests/totals-cards';
 import { ArchivedNotice } from '../shell/archived-notice';
@@ -31,6 +31,7 @@ import { useLive } from '../shell/use-live';
 import { withSeasonParam } from '../shell/with-season-param';
 import { usePerformanceFigures } from './performance-figures';
 import { SeasonMenu } from './season-menu';
+import { VarietyRows } from './variety-rows';
 
 const LINKS = [
   ['Highlights', Trophy, '/highlights?seasonId='],
@@ -47,27 +48,12 @@ function VarietyTable({ varieties }: { varieties: readonly VarietyInSeason[] }):
   const [sorted, sortControl] = useSorted<VarietyInSeason>(varieties, figures, weight.label);
   return (
     <Section title="Varieties" action={sortControl}>
-      <SomeRows
-        items={sorted}
-        render={(variety) => (
-          <FigureRow
-            key={variety.varietyId}
-            item={variety}
-            figures={figures}
-            leading={<TomatoMark color={variety.fruitColor} size={24} />}
-            onPress={() => router.push(`/variety/${variety.varietyId}`)}
-          />
-        )}
-      />
+      <VarietyRows varieties={sorted} figures={figures} />
     </Section>
   );
 }
 
-export const SeasonScreen = withSeasonParam(function SeasonDetail({
-  season,
-}: {
-  season: Season;
-}): ReactElement {
+function SeasonDetail({ season }: { season: Season }): ReactElement {
   const figures = useLive(seasonFigures, season.id);
   const unit = useWeightUnit();
   const weigh = useWeigh();
@@ -124,7 +110,13 @@ export const SeasonScreen = withSeasonParam(function SeasonDetail({
           )}
         </Columns>
       )}
-      {figures && figures.varieties.length > 0 && <VarietyTable varieties={figures.varieties} />}
+      {figures && figures.varieties.length > 0 && (
+        <BelowFold>
+          <VarietyTable varieties={figures.varieties} />
+        </BelowFold>
+      )}
     </Screen>
   );
-});
+}
+
+export const SeasonScreen = withSeasonParam(SeasonDetail);

@@ -23,7 +23,7 @@ import { withSeasonParam } from '../shell/with-season-param';
 
 const STEPS = ['Plants', 'Highlights', 'Preview', 'Share'];
 
-export const WrapUpScreen = withSeasonParam(function WrapUp({ season }: { season: Season }): ReactElement {
+function WrapUp({ season }: { season: Season }): ReactElement {
   const [step, setStep] = useState(0);
   const [chosen, setChosen] = useState<string[]>();
   const regions = useLive(garden, season.id);
@@ -108,4 +108,6 @@ export const WrapUpScreen = withSeasonParam(function WrapUp({ season }: { season
       {step >= 2 && <WrapPanel season={season} shareable={step === 3} />}
     </Screen>
   );
-});
+}
+
+export const WrapUpScreen = withSeasonParam(WrapUp);

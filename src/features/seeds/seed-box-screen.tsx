@@ -13,13 +13,13 @@ import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { TomatoMark } from '@/ui/tomato-mark';
 
-import { useJournal } from '../shell/services';
+import { useToday } from '../shell/standing';
 import { useEdit } from '../shell/use-edit';
 import { useLive } from '../shell/use-live';
 
 /** `ofVariety` is for a list of one variety's lots, which leads with the quantity. */
 export function SeedLotRow({ lot, ofVariety }: { lot: SeedLot; ofVariety?: boolean }): ReactElement {
-  const old = needsGerminationTest(lot, yearOf(useJournal().today()));
+  const old = needsGerminationTest(lot, yearOf(useToday()));
   const quantity = lot.quantity === null ? 'Not counted' : countOf(lot.quantity, lot.unit.slice(0, -1));
   return (
     <ListRow

@@ -3,7 +3,6 @@ import Share from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useState } from 'react';
 
 import { exportZip } from '@/core/export/export-zip';
-import { seasons } from '@/core/queries/seasons';
 import { shareFile } from '@/platform/share';
 import { Button } from '@/ui/button';
 import { ChoiceField } from '@/ui/choice';
@@ -13,7 +12,7 @@ import { Text } from '@/ui/text';
 import { JobBar } from '../shell/job-bar';
 import { useJournal } from '../shell/services';
 import { useJob } from '../shell/use-job';
-import { useLive } from '../shell/use-live';
+import { useSeasons } from '../shell/standing';
 import { fileName } from './file-name';
 
 export function ExportScreen(): ReactElement {
@@ -22,7 +21,7 @@ export function ExportScreen(): ReactElement {
   const [seasonId, setSeasonId] = useState(useLocalSearchParams<{ seasonId?: string }>().seasonId);
   const options = [
     { value: undefined, label: 'Everything' },
-    ...(useLive(seasons) ?? []).map(({ id, name }) => ({ value: id, label: name })),
+    ...useSeasons().map(({ id, name }) => ({ value: id, label: name })),
   ];
   const name = `${fileName(`tomato journal ${options.find(({ value }) => value === seasonId)?.label}`)}.zip`;
   const share = (): void =>

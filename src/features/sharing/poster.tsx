@@ -4,6 +4,7 @@ import { PixelRatio, useWindowDimensions, View } from 'react-native';
 
 import { capturePng } from '@/platform/capture';
 import { shareFile } from '@/platform/share';
+import { BelowFold } from '@/ui/below-fold';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Column, Row } from '@/ui/layout';
@@ -105,11 +106,13 @@ export function Poster({
         </Row>
       )}
       {shareable && (
-        <View aria-hidden style={{ position: 'absolute', top: 0, left: -4 * WIDTH, height: 1 }}>
-          <View ref={fullSize} collapsable={false} style={{ position: 'absolute' }}>
-            {sheet(1 / PixelRatio.get(), () => setLoadedUri(uri ?? undefined))}
+        <BelowFold>
+          <View aria-hidden style={{ position: 'absolute', top: 0, left: -4 * WIDTH, height: 1 }}>
+            <View ref={fullSize} collapsable={false} style={{ position: 'absolute' }}>
+              {sheet(1 / PixelRatio.get(), () => setLoadedUri(uri ?? undefined))}
+            </View>
           </View>
-        </View>
+        </BelowFold>
       )}
     </Column>
   );

@@ -123,10 +123,12 @@ export function WrapPanel({
   );
 }
 
-export const WrapScreen = withSeasonParam(function SeasonWrap({ season }: { season: Season }): ReactElement {
+function SeasonWrap({ season }: { season: Season }): ReactElement {
   return (
     <Screen title="Season Wrap" subtitle={season.name}>
       <WrapPanel season={season} />
     </Screen>
   );
-});
+}
+
+export const WrapScreen = withSeasonParam(SeasonWrap);

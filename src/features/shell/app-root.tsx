@@ -1,5 +1,5 @@
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -12,20 +12,24 @@ import { palettes, SERIF } from '@/ui/tokens';
 
 import { Background } from './background';
 import { ErrorScreen } from './error-screen';
-import { loadPreferences, usePreferences } from './preferences';
-import { sceneLayout, STACK_PRESENTATION } from './scene';
+import { readFirstScreen } from './launch';
+import { usePreferences } from './preferences';
+import { sceneLayout } from './scene';
+import { STACK_PRESENTATION } from './scene-frame';
 import { openServices, type Services, ServicesContext, useSampleShown } from './services';
 import { StandingProvider } from './standing';
-import { createQueryClient } from './use-live';
 import { useScheme } from './use-scheme';
 
 void SplashScreen.preventAutoHideAsync();
 
-function OpenApp({ services }: { services: Services }): ReactElement {
-  const [queries] = useState(createQueryClient);
+interface Opened {
+  services: Services;
+  queries: QueryClient;
+}
+
+function OpenApp({ services, queries }: Opened): ReactElement {
   const scheme = useScheme();
   const theme = usePreferences((preferences) => preferences.theme);
-  useEffect(() => services.journal.subscribe(() => void queries.invalidateQueries()), [services, queries]);
   useEffect(() => void SplashScreen.hideAsync(), []);
   // A phone's keyboard and pickers follow this.
   useEffect(
@@ -60,20 +64,17 @@ function OpenApp({ services }: { services: Services }): ReactElement {
 
 /** Opens a journal, and closes it again when it is no longer shown. */
 function Opener({ isSample, onRetry }: { isSample: boolean; onRetry: () => void }): ReactElement | null {
-  const [opened, setOpened] = useState<{ services?: Services; error?: unknown } | null>(null);
+  const [opened, setOpened] = useState<Opened | { error: unknown } | null>(null);
   useEffect(() => {
     const opening = openServices(isSample);
     opening
-      .then(async (services) => {
-        await loadPreferences(services.journal);
-        setOpened({ services });
-      })
+      .then(async (services) => setOpened({ services, queries: await readFirstScreen(services) }))
       .catch((error: unknown) => setOpened({ error }));
     return () => void opening.then(({ journal }) => journal.db.destroy()).catch(() => {});
   }, [isSample]);
   if (!opened) return null;
-  return opened.services ? (
-    <OpenApp services={opened.services} />
+  return 'services' in opened ? (
+    <OpenApp {...opened} />
   ) : (
     <ErrorScreen title="The journal didn’t open" error={opened.error} retry={onRetry} />
   );

@@ -7,8 +7,7 @@ import { Notice } from '@/ui/notice';
 import { Screen, type ScreenProps } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 
-import { useJournal } from './services';
-import { useEntitlement } from './standing';
+import { useEntitlement, useToday } from './standing';
 import { confirmDiscard, type Form } from './use-form';
 
 interface FormProps extends Omit<ScreenProps, 'footer' | 'scroll'> {
@@ -23,7 +22,7 @@ function SaveBar({
   saveLabel = 'Save',
   ungated,
 }: Pick<FormProps, 'form' | 'saveLabel' | 'ungated'>): ReactElement {
-  const closed = !canAdd(useEntitlement(), useJournal().today()) && !ungated;
+  const closed = !canAdd(useEntitlement(), useToday()) && !ungated;
   return (
     <>
       {closed && !form.failure && (

@@ -1,8 +1,26 @@
-import type { ReactElement } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 
-/** A phone's navigator hides covered screens and moves the focus by itself. The web sibling does both by hand. */
-export const STACK_PRESENTATION: 'transparentModal' | undefined = undefined;
+import { SceneFrame } from './scene-frame';
+import { catchUp, InFrontContext } from './use-live';
 
+function Scene({ children }: { children: ReactNode }): ReactElement {
+  const queries = useQueryClient();
+  const inFront = useIsFocused();
+  const inFrontRef = useRef(inFront);
+  useLayoutEffect(() => {
+    inFrontRef.current = inFront;
+    if (inFront) catchUp(queries);
+  }, [inFront, queries]);
+  return (
+    <InFrontContext value={inFrontRef}>
+      <SceneFrame inFront={inFront}>{children}</SceneFrame>
+    </InFrontContext>
+  );
+}
+
+/** What every navigator puts around each of its screens. */
 export function sceneLayout({ children }: { children: ReactElement }): ReactElement {
-  return children;
+  return <Scene>{children}</Scene>;
 }

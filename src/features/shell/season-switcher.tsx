@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 
-import { type Season, seasons } from '@/core/queries/seasons';
+import type { Season } from '@/core/queries/seasons';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
@@ -11,13 +11,13 @@ import { OptionsSheet } from '@/ui/select';
 
 import { setPreferences } from './preferences';
 import { useJournal } from './services';
+import { useSeasons } from './standing';
 import { useEdit } from './use-edit';
-import { useLive } from './use-live';
 
 function SeasonsSheet({ season, onClose }: { season: Season; onClose: () => void }): ReactElement {
   const journal = useJournal();
   const edit = useEdit();
-  const all = useLive(seasons) ?? [season];
+  const all = useSeasons();
   return (
     <OptionsSheet
       label="Season"

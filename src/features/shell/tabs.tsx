@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Scale from 'lucide-react-native/icons/scale';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { type ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconShape } from '@/ui/icon';
@@ -23,6 +23,8 @@ const TABS: Record<string, { label: string; icon: IconShape }> = {
   seasons: { label: 'Seasons', icon: CalendarRange },
   varieties: { label: 'Varieties', icon: BookOpen },
 };
+
+const NAMES = Object.keys(TABS);
 
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderColor: colors.rule },
@@ -52,7 +54,8 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactEleme
           return (
             tab && (
               <Touchable
-                key={route.key}
+                // A route's key changes when its tab is first drawn, which would drop a press under way.
+                key={route.name}
                 role="tab"
                 label={tab.label}
                 aria-selected={current}
@@ -76,18 +79,30 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): ReactEleme
   );
 }
 
-export function TabsLayout(): ReactElement {
+const DRAW_NEXT_TAB_MS = 60;
+
+function SeasonTabs(): ReactElement {
   const { wide } = useRoom();
-  if (!useSeason()) return <OnboardingScreen />;
+  // The tabs behind are drawn one by one while the grower looks at the first, so that a tap only uncovers one.
+  const [drawn, setDrawn] = useState(0);
+  useEffect(() => {
+    if (drawn === NAMES.length - 1) return;
+    const timer = setTimeout(() => setDrawn(drawn + 1), DRAW_NEXT_TAB_MS);
+    return () => clearTimeout(timer);
+  }, [drawn]);
   return (
     <Tabs
       screenLayout={sceneLayout}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
     >
-      {Object.keys(TABS).map((name) => (
-        <Tabs.Screen key={name} name={name} />
+      {NAMES.map((name, index) => (
+        <Tabs.Screen key={name} name={name} options={{ lazy: index > drawn }} />
       ))}
     </Tabs>
   );
+}
+
+export function TabsLayout(): ReactElement {
+  return useSeason() ? <SeasonTabs /> : <OnboardingScreen />;
 }

@@ -1,19 +1,42 @@
-import { keepPreviousData, QueryClient, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import {
+  keepPreviousData,
+  notifyManager,
+  QueryClient,
+  queryOptions,
+  useQuery,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { createContext, type RefObject, use } from 'react';
 
 import type { Db } from '@/core/store/database';
+import type { Journal } from '@/core/store/journal';
 
 import { useJournal } from './services';
 
 type Query<Args extends unknown[], Result> = (db: Db, ...args: Args) => Promise<Result>;
 
-export function createQueryClient(): QueryClient {
-  return new QueryClient({
+/** Whether the screen around a component is in front. A ref, so that covering a screen doesn't draw it again. */
+export const InFrontContext = createContext<RefObject<boolean>>({ current: true });
+
+export function createQueryClient(journal: Journal): QueryClient {
+  // The default is a timer, which would let a frame go by between a result and its drawing.
+  notifyManager.setScheduler((notify) => queueMicrotask(notify));
+  const queries = new QueryClient({
     defaultOptions: {
       // A result lasts until the next commit, and goes with its screen, so that no editor opens on old values.
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false, throwOnError: true },
     },
   });
+  journal.subscribe(() => void queries.invalidateQueries());
+  return queries;
+}
+
+/** Reads again what changed while the screen now in front was covered. */
+export function catchUp(queries: QueryClient): void {
+  void queries.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.isInvalidated },
+    { cancelRefetch: false },
+  );
 }
 
 const queryIds = new WeakMap<object, number>();
@@ -24,17 +47,35 @@ function idOf(query: object): number {
   return queryIds.get(query)!;
 }
 
-/** As `useLive`, for what stays current whichever screen is in front. */
-export function useLiveWhile<Args extends unknown[], Result>(
-  enabled: boolean,
+function reading<Args extends unknown[], Result>(
+  db: Db,
+  query: Query<Args, Result>,
+  args: Args,
+): UseQueryOptions<Result> {
+  return queryOptions<Result>({
+    queryKey: [idOf(query), ...args],
+    // It keeps the connection throughout, so no commit falls between two of its statements.
+    queryFn: () => db.connection().execute((held) => query(held, ...args)),
+  });
+}
+
+/** Long enough for the screen that wants a result to be drawn. */
+const KEPT_FOR_SCREEN_MS = 2000;
+
+/** Runs a query before its screen is drawn, so that the screen is drawn once, with the result. */
+export function readAhead<Args extends unknown[], Result>(
+  queries: QueryClient,
+  db: Db,
   query: Query<Args, Result>,
   ...args: Args
-): Result | undefined {
-  const { db } = useJournal();
-  return useQuery<Result>({
-    queryKey: [idOf(query), ...args],
-    queryFn: () => query(db, ...args),
-    enabled,
+): Promise<Result> {
+  return queries.fetchQuery({ ...reading(db, query, args), gcTime: KEPT_FOR_SCREEN_MS });
+}
+
+function useResult<Result>(options: UseQueryOptions<Result>, follows: () => boolean): Result | undefined {
+  return useQuery({
+    ...options,
+    enabled: ({ state }) => state.data === undefined || follows(),
     placeholderData: keepPreviousData,
   }).data;
 }
@@ -48,5 +89,14 @@ export function useLive<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  return useLiveWhile(useIsFocused(), query, ...args);
+  const inFront = use(InFrontContext);
+  return useResult(reading(useJournal().db, query, args), () => inFront.current);
+}
+
+/** As `useLive`, but the first result stands. */
+export function useReadOnce<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useResult(reading(useJournal().db, query, args), () => false);
 }

@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 
-import { type Season, seasonById } from '@/core/queries/seasons';
+import type { Season } from '@/core/queries/seasons';
 
-import { withoutRecord } from './missing-screen';
-import { useLive } from './use-live';
+import { MissingScreen } from './missing-screen';
+import { useSeasonWithId } from './standing';
 
 /** Makes a screen about the season that its address names. */
-export function withSeasonParam(Screen: ComponentType<{ season: Season }>): () => ReactElement | null {
+export function withSeasonParam(Screen: ComponentType<{ season: Season }>): () => ReactElement {
   return function SeasonScreen() {
-    const season = useLive(seasonById, useLocalSearchParams<{ seasonId?: string }>().seasonId ?? '');
-    return season ? <Screen season={season} /> : withoutRecord(season, 'season');
+    const season = useSeasonWithId(useLocalSearchParams<{ seasonId?: string }>().seasonId);
+    return season ? <Screen season={season} /> : <MissingScreen name="season" />;
   };
 }

@@ -9,7 +9,7 @@ import { Notice } from '@/ui/notice';
 
 import { setPreferences, usePreferences } from '../shell/preferences';
 import { useJournal } from '../shell/services';
-import { useEntitlement } from '../shell/standing';
+import { useEntitlement, useToday } from '../shell/standing';
 
 const NOTICE_DAYS = 14;
 
@@ -18,8 +18,9 @@ export function FreeYearNotice(): ReactElement | null {
   const journal = useJournal();
   const held = useEntitlement();
   const seen = usePreferences((preferences) => preferences.freeYearNoticeSeen);
-  const left = freeDaysLeft(held, journal.today());
-  if (seen || left < 1 || left > NOTICE_DAYS || isSubscribed(held, journal.today())) return null;
+  const today = useToday();
+  const left = freeDaysLeft(held, today);
+  if (seen || left < 1 || left > NOTICE_DAYS || isSubscribed(held, today)) return null;
   return (
     <Notice
       message={`Your free year has ${countOf(left, 'day')} left. Your records stay yours to view and export either way.`}

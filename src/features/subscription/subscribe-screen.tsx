@@ -18,14 +18,13 @@ import { toast } from '@/ui/toast';
 
 import { JobBar } from '../shell/job-bar';
 import { reportFailure } from '../shell/report-failure';
-import { useJournal } from '../shell/services';
-import { useEntitlement } from '../shell/standing';
+import { useEntitlement, useToday } from '../shell/standing';
 import { useJob } from '../shell/use-job';
 import { useBilling } from './billing-state';
 
 export function useSubscriptionStatus(): { subscribed: boolean; status: string } {
   const held = useEntitlement();
-  const today = useJournal().today();
+  const today = useToday();
   const subscribed = isSubscribed(held, today);
   const left = freeDaysLeft(held, today);
   return {

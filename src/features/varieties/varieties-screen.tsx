@@ -9,7 +9,7 @@ import { varietyList, type VarietyListing } from '@/core/queries/varieties';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { type Figure, useSorted } from '@/ui/figure-table';
-import { Column, Row } from '@/ui/layout';
+import { Column, Row, useRoom } from '@/ui/layout';
 import { List, ListHeader } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { SearchField } from '@/ui/search-field';
@@ -32,6 +32,7 @@ export function VarietiesScreen(): ReactElement {
     varieties?.filter(({ nameKey }) => nameKey.includes(wanted)) ?? [],
     SORTS,
   );
+  const { columns } = useRoom();
   const weigh = useWeigh();
   return (
     <TabScreen
@@ -53,6 +54,7 @@ export function VarietiesScreen(): ReactElement {
       {varieties && (
         <List
           data={sorted}
+          columns={columns}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={
             <ListHeader>

@@ -6,7 +6,8 @@ import { deleteVariety } from '@/core/commands/varieties';
 import { countOf } from '@/core/domain/numbers';
 import { gallery } from '@/core/queries/media';
 import { seedLots } from '@/core/queries/seed-lots';
-import { type Variety, varietyById, varietyHistory } from '@/core/queries/varieties';
+import { type VarietyHistory, varietyHistory } from '@/core/queries/varieties';
+import { BelowFold } from '@/ui/below-fold';
 import { Button, IconButton } from '@/ui/button';
 import { WeightBars } from '@/ui/charts/weight-bars';
 import { capitalised } from '@/ui/choice';
@@ -18,7 +19,7 @@ import { Stats } from '@/ui/stats';
 import { Text } from '@/ui/text';
 import { TomatoMark } from '@/ui/tomato-mark';
 
-import { VerdictCard } from '../grow-again/verdict-card';
+import { VerdictControls } from '../grow-again/verdict-controls';
 import { openGallery } from '../photos/gallery-screen';
 import { PhotoStrip } from '../photos/photo-tile';
 import { usePerformanceFigures } from '../seasons/performance-figures';
@@ -29,12 +30,44 @@ import { useWeightUnit } from '../shell/preferences';
 import { useEdit } from '../shell/use-edit';
 import { useLive } from '../shell/use-live';
 
-function VarietyDetail({ variety }: { variety: Variety }): ReactElement {
-  const { id, name, breeder, series, catalogDaysToMaturity: catalogDays } = variety;
-  const owner = { ownerType: 'variety', ownerId: id } as const;
-  const { lifetime, seasons = [] } = useLive(varietyHistory, id) ?? {};
-  const lots = useLive(seedLots, { varietyId: id });
+function SeedInventory({ varietyId }: { varietyId: string }): ReactElement {
+  const lots = useLive(seedLots, { varietyId });
+  const edit = useEdit();
+  return (
+    <Section
+      title="Seed inventory"
+      action={
+        <Button
+          kind="quiet"
+          label="Add seed lot"
+          onPress={() => edit(() => router.push(`/seed-lot?varietyId=${varietyId}`))}
+        />
+      }
+    >
+      {lots?.length === 0 && <Text tone="muted">No seed of this variety is recorded.</Text>}
+      <SomeRows items={lots ?? []} render={(lot) => <SeedLotRow key={lot.id} lot={lot} ofVariety />} />
+    </Section>
+  );
+}
+
+function VarietyPhotos({ varietyId }: { varietyId: string }): ReactElement {
+  const owner = { ownerType: 'variety', ownerId: varietyId } as const;
   const photos = useLive(gallery, owner, 6);
+  return (
+    <Section
+      title="Photos"
+      action={<Button kind="quiet" label="Gallery" onPress={() => openGallery(owner)} />}
+    >
+      {photos?.length === 0 && (
+        <Text tone="muted">Photos of its plants gather here, and the gallery takes its own.</Text>
+      )}
+      <PhotoStrip photos={photos ?? []} owner={owner} />
+    </Section>
+  );
+}
+
+function VarietyDetail({ variety, verdict, lifetime, seasons }: VarietyHistory): ReactElement {
+  const { id, name, breeder, series, catalogDaysToMaturity: catalogDays } = variety;
   const { plants, weight, perPlant, fruit, averageFruit, maturity } = usePerformanceFigures();
   const unit = useWeightUnit();
   const edit = useEdit();
@@ -78,7 +111,9 @@ function VarietyDetail({ variety }: { variety: Variety }): ReactElement {
         )}
         {variety.notes && <Text selectable>{variety.notes}</Text>}
       </Column>
-      <VerdictCard varietyId={id} name={name} />
+      <Section title="Grow it again?">
+        <VerdictControls varietyId={id} name={name} verdict={verdict} />
+      </Section>
       {seasons.length > 0 && (
         <Section title="By season">
           {seasons.length > 1 && (
@@ -92,46 +127,30 @@ function VarietyDetail({ variety }: { variety: Variety }): ReactElement {
               }))}
             />
           )}
-          <SomeRows
-            items={[...seasons].reverse()}
-            render={(season) => (
-              <FigureRow
-                key={season.seasonId}
-                item={season}
-                figures={[plants, weight, perPlant, fruit, averageFruit, maturity]}
-                onPress={() => router.push(`/season/${season.seasonId}`)}
-              />
-            )}
-          />
+          <BelowFold>
+            <SomeRows
+              items={[...seasons].reverse()}
+              render={(season) => (
+                <FigureRow
+                  key={season.seasonId}
+                  item={season}
+                  figures={[plants, weight, perPlant, fruit, averageFruit, maturity]}
+                  onPress={() => router.push(`/season/${season.seasonId}`)}
+                />
+              )}
+            />
+          </BelowFold>
         </Section>
       )}
-      <Section
-        title="Seed inventory"
-        action={
-          <Button
-            kind="quiet"
-            label="Add seed lot"
-            onPress={() => edit(() => router.push(`/seed-lot?varietyId=${id}`))}
-          />
-        }
-      >
-        {lots?.length === 0 && <Text tone="muted">No seed of this variety is recorded.</Text>}
-        <SomeRows items={lots ?? []} render={(lot) => <SeedLotRow key={lot.id} lot={lot} ofVariety />} />
-      </Section>
-      <Section
-        title="Photos"
-        action={<Button kind="quiet" label="Gallery" onPress={() => openGallery(owner)} />}
-      >
-        {photos?.length === 0 && (
-          <Text tone="muted">Photos of its plants gather here, and the gallery takes its own.</Text>
-        )}
-        <PhotoStrip photos={photos ?? []} owner={owner} />
-      </Section>
+      <BelowFold>
+        <SeedInventory varietyId={id} />
+        <VarietyPhotos varietyId={id} />
+      </BelowFold>
     </Screen>
   );
 }
 
 export function VarietyScreen(): ReactElement | null {
-  const variety = useLive(varietyById, useLocalSearchParams<{ id: string }>().id);
-  return variety ? <VarietyDetail variety={variety} /> : withoutRecord(variety, 'variety');
+  const history = useLive(varietyHistory, useLocalSearchParams<{ id: string }>().id);
+  return history ? <VarietyDetail {...history} /> : withoutRecord(history, 'variety');
 }

@@ -3,12 +3,11 @@ import { type ReactElement, useState } from 'react';
 
 import { countOf } from '@/core/domain/numbers';
 import type { Season } from '@/core/queries/seasons';
-import { varietyNames } from '@/core/queries/variety-names';
 import { yields } from '@/core/queries/yields';
 import { Button } from '@/ui/button';
 import { ChoiceChips } from '@/ui/choice';
 import { EmptyState } from '@/ui/empty-state';
-import { Row } from '@/ui/layout';
+import { Row, useRoom } from '@/ui/layout';
 import { List, ListHeader } from '@/ui/list';
 import { Select } from '@/ui/select';
 import { Text } from '@/ui/text';
@@ -27,12 +26,12 @@ const VIEWS = [
   { value: 'heaviest', label: 'Heaviest Tomatoes' },
 ] as const;
 
-export const YieldsScreen = withSeason(function Yields({ season }: { season: Season }): ReactElement {
+function Yields({ season }: { season: Season }): ReactElement {
   const [view, setView] = useState<'log' | 'heaviest'>('log');
   const [varietyId, setVarietyId] = useState<string>();
   const [limit, setLimit] = useState(FIRST_PAGE);
+  const { columns } = useRoom();
   const shown = useLive(yields, { seasonId: season.id, varietyId }, view, limit);
-  const varieties = useLive(varietyNames, season.id) ?? [];
 
   const header = shown && (
     <ListHeader>
@@ -44,7 +43,7 @@ export const YieldsScreen = withSeason(function Yields({ season }: { season: Sea
           onChange={setVarietyId}
           options={[
             { value: undefined, label: 'All varieties' },
-            ...varieties.map(({ id, name }) => ({ value: id, label: name })),
+            ...shown.varieties.map(({ id, name }) => ({ value: id, label: name })),
           ]}
         />
         <Text variant="caption" tone="muted">
@@ -71,6 +70,7 @@ export const YieldsScreen = withSeason(function Yields({ season }: { season: Sea
       {shown && (
         <List
           data={shown.harvests}
+          columns={columns}
           keyExtractor={(harvest) => harvest.id}
           renderItem={({ item, index }) =>
             shown.view === 'log' ? (
@@ -87,4 +87,6 @@ export const YieldsScreen = withSeason(function Yields({ season }: { season: Sea
       )}
     </TabScreen>
   );
-});
+}
+
+export const YieldsScreen = withSeason(Yields);

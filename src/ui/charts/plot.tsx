@@ -1,11 +1,11 @@
 import { type ScaleLinear, scaleLinear } from 'd3-scale';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
-import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 
 import { formatNumber } from '@/core/domain/numbers';
 import { GRAMS_PER, type WeightUnit } from '@/core/domain/weight';
 
+import { G, Line, Svg, SvgText } from '../svg';
 import { Text } from '../text';
 import { useColors } from '../theme';
 import { space } from '../tokens';

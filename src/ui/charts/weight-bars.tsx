@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Path } from 'react-native-svg';
 
 import { formatWeight, type WeightUnit } from '@/core/domain/weight';
 
+import { Path } from '../svg';
 import { useColors } from '../theme';
 import { axisUnit, Plot } from './plot';
 

@@ -1,6 +1,9 @@
 import { foldName } from '../../domain/names';
 import { defineTable, field } from '../table';
 
+/** Picks out the entries that give a score or name a problem. */
+export const JUDGES_PLANTS = "(flavour is not null or problems != '[]')";
+
 export const entry = defineTable(
   {
     seasonId: field.text,
@@ -16,6 +19,6 @@ export const entry = defineTable(
   {
     parent: 'seasonId',
     derived: { textKey: ({ text }) => foldName(text) },
-    indexes: ['seasonId, date, createdAt'],
+    indexes: ['seasonId, date, createdAt', `seasonId, flavour, problems, plantIds where ${JUDGES_PLANTS}`],
   },
 );

@@ -20,5 +20,5 @@ export const media = defineTable(
     durationMs: field.optionalNumber,
     createdAt: field.instant,
   },
-  { parent: 'ownerId', indexes: ['ownerId, date, createdAt'] },
+  { parent: 'ownerId', indexes: ['ownerId, kind, date, createdAt'] },
 );

@@ -3,11 +3,10 @@ import { type ReactElement, useState } from 'react';
 
 import { clearVerdict, setVerdict } from '@/core/commands/verdicts';
 import { VERDICTS } from '@/core/domain/vocabulary';
-import { type Verdict, verdictOf } from '@/core/queries/verdicts';
+import type { Verdict } from '@/core/queries/verdicts';
 import { Button, IconButton } from '@/ui/button';
 import { ChoiceChips, ChoiceField, wordOptions } from '@/ui/choice';
 import { Column, Row } from '@/ui/layout';
-import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 
@@ -15,7 +14,6 @@ import { FormSheet } from '../shell/form-screen';
 import { useJournal } from '../shell/services';
 import { useEdit } from '../shell/use-edit';
 import { useForm } from '../shell/use-form';
-import { useLive } from '../shell/use-live';
 import { useRun } from '../shell/use-run';
 
 const OPTIONS = wordOptions(VERDICTS);
@@ -90,13 +88,5 @@ export function VerdictControls({
         <ReasonSheet name={name} verdict={verdict} onClose={() => setExplaining(false)} />
       )}
     </Column>
-  );
-}
-
-export function VerdictCard({ varietyId, name }: { varietyId: string; name: string }): ReactElement {
-  return (
-    <Section title="Grow it again?">
-      <VerdictControls varietyId={varietyId} name={name} verdict={useLive(verdictOf, varietyId) ?? null} />
-    </Section>
   );
 }
