@@ -16,7 +16,7 @@ import { type TestJournal, testJournal } from '../src/testing/test-journal';
 class OpenQuestion extends Error {}
 
 const OPTIONS = {
-  unit: 'g|kg|oz|lb',
+  unit: 'g|kg|oz|lb|count',
   year: 'YEAR',
   dates: 'dmy|mdy',
   decimal: 'point|comma',

@@ -1,5 +1,5 @@
 import { addDays, isDate, type IsoDate } from '../domain/dates';
-import { once, textOf } from './cells';
+import { once, textOf, wordsOf } from './cells';
 import type { Answers, Cell, Question } from './types';
 
 /** English, German, French, Spanish, Italian, Dutch and Portuguese, in full and cut short. */
@@ -37,6 +37,13 @@ function monthOf(word: string): number {
   return MONTHS.findIndex((names) => names.some((name) => name.startsWith(word))) + 1;
 }
 
+export function isMonthName(cell: Cell | undefined): boolean {
+  const word = wordsOf(cell);
+  return word.length >= 3 && !/\d/.test(textOf(cell)) && monthOf(word) > 0;
+}
+
+export const isWeekday = (cell: Cell): boolean => wordsOf(cell).replace(WEEKDAY, '') === '';
+
 function withMonthName(text: string): Written | null {
   const parts =
     text
@@ -61,6 +68,8 @@ export function writtenDate(cell: Cell | undefined, bare = false): Written | nul
     .replace(/[‐-―]/g, '-')
     .replace(TIME, '')
     .replace(WEEKDAY, '')
+    .replace(/^(?:mo|di|mi|do|fr|sa|so)[., ]+(?=\d)/, '')
+    .replace(/^(?:week (?:of|ending|beginning|commencing|starting)|w\/[ce]) /, '')
     .replace(/^[\s,']+|[\s,()]+$/g, '');
   if (text.length > 40) return null;
   if (bare && /^[2-7]\d{4}(?:[.,]\d+)?$/.test(text))
@@ -75,6 +84,21 @@ export function writtenDate(cell: Cell | undefined, bare = false): Written | nul
   // A workbook's 5.1 may have been typed as 5.10.
   if (/^\d+\.\d+$/.test(text) && (!bare || typeof cell === 'number')) return null;
   return { year: fullYear(yearLast[3]), month: Number(yearLast[1]), day: Number(yearLast[2]), open: true };
+}
+
+/** Whether dates such as 26-07-20 begin with the year: their first number stays while their last one moves. */
+function beginWithYear(dates: readonly Written[]): boolean {
+  const [firsts, lasts] = [new Set(dates.map(({ month }) => month)), new Set(dates.map(({ year }) => year))];
+  return (
+    dates.every(({ month, day, year }) => month > 12 && day <= 12 && year !== null && year <= 2031) &&
+    lasts.size > Math.max(2, firsts.size)
+  );
+}
+
+/** Whether the months run on across New Year with none in the middle of the year, as a southern season's do. */
+function isSouthern(months: readonly number[]): boolean {
+  const has = (from: number, to: number): boolean => months.some((month) => month >= from && month <= to);
+  return has(11, 12) && has(1, 3) && !has(7, 8);
 }
 
 export interface DateColumn {
@@ -93,7 +117,14 @@ export function readDates(
   titleYear: number | undefined,
 ): DateColumn {
   const parse = once((cell: Cell | undefined) => writtenDate(cell, true));
-  const written = cells.map(parse);
+  const short = [...new Set(cells)].filter((cell) => parse(cell)?.open);
+  const yearFirst =
+    !answers.dates &&
+    short.every((cell) => /\D\d\d?\D\d\d$/.test(textOf(cell))) &&
+    beginWithYear(short.map((cell) => parse(cell)!));
+  const written = cells.map(
+    yearFirst ? once((cell) => parse(parse(cell)?.open ? `20${textOf(cell)}` : cell)) : parse,
+  );
   const distinct = [...new Set(written)].filter((date) => date !== null);
   const questions: Question[] = [];
   const example = (date: Written): string => `“${textOf(cells[written.indexOf(date)])}”`;
@@ -109,7 +140,11 @@ export function readDates(
       message: `Does the day or the month come first in ${example(doubtful)}?`,
     });
 
-  const years = new Set(distinct.flatMap((date) => date.year ?? []));
+  const inOrder = ({ month, day, open }: Written): [month: number, day: number] =>
+    open && order === 'dmy' ? [day, month] : [month, day];
+  const southern = isSouthern(distinct.map((date) => inOrder(date)[0]));
+  const yearsOn = (date: Written): number => (southern && inOrder(date)[0] < 7 ? 1 : 0);
+  const years = new Set(distinct.flatMap((date) => (date.year === null ? [] : date.year - yearsOn(date))));
   const yearless = distinct.find((date) => date.year === null);
   const firstYear =
     answers.year ?? (years.size === 1 ? [...years][0] : years.size === 0 ? titleYear : undefined);
@@ -120,12 +155,12 @@ export function readDates(
   let lastMonth = 0;
   const dates = written.map((date, index) => {
     if (!date) return textOf(cells[index]) ? { fault: `“${textOf(cells[index])}” is not a date` } : null;
-    const [month, day] = date.open && order === 'dmy' ? [date.day, date.month] : [date.month, date.day];
-    // Dates with no year run on across New Year, in either direction.
-    if (date.year === null && lastMonth >= 11 && month <= 2) year++;
-    else if (date.year === null && lastMonth >= 1 && lastMonth <= 2 && month >= 11) year--;
+    const [month, day] = inOrder(date);
+    // A log that is kept all year runs on across New Year, in either direction.
+    if (date.year === null && !southern)
+      year += lastMonth === 12 && month === 1 ? 1 : lastMonth === 1 && month === 12 ? -1 : 0;
     if (month <= 12) lastMonth = month;
-    const iso = `${date.year ?? year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+    const iso = `${date.year ?? year + yearsOn(date)}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
     return isDate(iso) && iso >= '1900' && iso < '2200'
       ? iso
       : { fault: `“${textOf(cells[index])}” is not a date` };

@@ -1,18 +1,11 @@
-import { type BodyRow, bodyRows, plain } from './body-rows';
+import { type BodyRow, bodyRows } from './body-rows';
 import { isBlank, textOf } from './cells';
 import type { Column } from './columns';
+import { isDayNumber, isYear } from './contents';
 import { writtenDate } from './date-cells';
-import type { Table } from './find-header';
-import { amountsOf, valueOf } from './number-cells';
-import type { Cell, Grid, Role, Unit } from './types';
-import { isTotalLabel } from './vocabulary';
-
-/** A cell of a weight. Cells of one `column` share their decimal mark. */
-export interface WeightCell {
-  cell: Cell;
-  column: number;
-  unit: Unit | undefined;
-}
+import type { Table } from './find-tables';
+import type { Cell, Role } from './types';
+import { type WeightCell, weightReader } from './weight-cells';
 
 /** One record as it stands in the sheet, whatever the sheet's shape. */
 export interface Entry {
@@ -22,11 +15,15 @@ export interface Entry {
   cells: Partial<Record<Role, Cell>>;
   /** To be added up: pounds and ounces are two. */
   weights: WeightCell[];
+  /** Why its cells can't be trusted. */
+  fault?: string;
 }
+
+type DateParts = Pick<Entry['cells'], 'date' | 'year' | 'month' | 'day'>;
 
 export interface Entries {
   entries: Entry[];
-  dateCells: Cell[];
+  dates: DateParts[];
 }
 
 export function cellsByRole(cells: Cell[], columns: readonly Column[]): Entry['cells'] {
@@ -41,67 +38,63 @@ export function cellsByRole(cells: Cell[], columns: readonly Column[]): Entry['c
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
-/** The date of a row, put together if its year, or its month and day, have columns of their own. */
-export function dateCell({ date, year, month, day }: Entry['cells']): Cell {
-  const own = date ?? (month && day ? `${day} ${MONTH_NAMES[Number(month) - 1] ?? month}` : '');
-  const written = year !== undefined && /^\d{4}$/.test(textOf(year)) ? writtenDate(own, true) : null;
+/** What dates each row. A year or a month is often written once, in its column or on a line of its own. */
+export function dateParts(rows: readonly BodyRow[], cells: readonly DateParts[]): DateParts[] {
+  let above: DateParts = {};
+  return rows.map(([, , heading], at) => {
+    const { date = heading.date, day, year, month } = cells[at]!;
+    above = { year: year ?? heading.year ?? above.year, month: month ?? heading.month ?? above.month };
+    return { date, day, year: above.year, month: above.month };
+  });
+}
+
+/** The date of a row, put together from its parts. */
+export function dateCell({ date, year, month, day }: DateParts): Cell {
+  const ofMonth = month && (date === undefined ? day : isDayNumber(date) && date);
+  const own = ofMonth ? `${ofMonth} ${MONTH_NAMES[Number(month) - 1] ?? month}` : (date ?? '');
+  const written = year !== undefined && isYear(year) ? writtenDate(own, true) : null;
   if (written?.year !== null) return own;
   return written.open ? `${written.month}/${written.day}/${year}` : `${own} ${year}`;
 }
 
-/** Pounds and ounces, or kilograms and grams, add up, unless one column only repeats the other in its own unit. */
-function addUp(columns: readonly Column[], rows: readonly BodyRow[]): boolean {
-  const [big, small] = [...columns].sort(
-    (a, b) => Number(b.unit === 'lb' || b.unit === 'kg') - Number(a.unit === 'lb' || a.unit === 'kg'),
-  );
-  const ratio = { 'lb oz': 16, 'kg g': 1000 }[`${big?.unit} ${small?.unit}` as string];
-  if (!big || !small || !ratio) return false;
-  const both = rows
-    .slice(0, 500)
-    .map(([, cells]) => [cells[big.index], cells[small.index]] as const)
-    .filter(([, part]) => plain(part) > 0);
-  const inBig = (cell: Cell | undefined): number =>
-    valueOf(amountsOf(cell)?.[0] ?? { digits: 0 }, undefined, big.unit);
-  return !both.every(
-    ([whole, part]) => inBig(whole) > 0 && Math.abs(inBig(whole) - plain(part) / ratio) <= 0.051,
-  );
-}
-
-export function weightReader(
-  all: readonly Column[],
-  rows: readonly BodyRow[],
-  shared: boolean,
-): (cells: Cell[]) => WeightCell[] {
-  // A "total" beside other weights is a sum or a conversion of them.
-  const parts = all.filter(({ header }) => !isTotalLabel(header));
-  const units = (parts.length > 0 ? parts : all).filter(
-    (column, at, list) => list.findIndex(({ unit }) => unit === column.unit) === at,
-  );
-  const pair = units.filter(({ unit }) => unit === 'lb' || unit === 'oz');
-  const summed = [pair, units].find((columns) => columns.length === 2 && addUp(columns, rows));
-  const cellsIn = (columns: readonly Column[], cells: Cell[]): WeightCell[] =>
-    columns.flatMap(({ index, unit }) =>
-      isBlank(cells[index]) ? [] : { cell: cells[index]!, column: shared ? -1 : index, unit },
-    );
-  return (cells) => {
-    const added = summed ? cellsIn(summed, cells) : [];
-    return added.length > 0 ? added : cellsIn(units, cells).slice(0, 1);
-  };
+/** In a comma-separated file, 1,250 with no quotation marks is two cells, and pushes the rest of its row along. */
+function splitFigure(
+  cells: Cell[],
+  width: number,
+  weight: Column | undefined,
+  columns: readonly Column[],
+): string | undefined {
+  if (!weight || width === 0 || cells.length <= width) return undefined;
+  const figure = `${textOf(cells[weight.index])},${textOf(cells[weight.index + 1])}`;
+  const pushed = !isBlank(cells[width]) || columns[weight.index + 1]?.role === 'notes';
+  return pushed && /^\d{1,3},\d{1,3}$/.test(figure)
+    ? `It has more cells than the header. If “${figure}” is one number, put it in quotation marks`
+    : undefined;
 }
 
 /** One row for each record. */
-export function listEntries(grid: Grid, table: Table, columns: readonly Column[]): Entries {
-  const rows = [...bodyRows(grid, table, columns)];
-  const weightsOf = weightReader(
-    columns.filter(({ role }) => role === 'weight'),
-    rows,
-    false,
-  );
-  const entries = rows.map(([row, cells, section], dateIndex) => ({
-    row,
-    dateIndex,
-    cells: { crop: section, ...cellsByRole(cells, columns) },
-    weights: weightsOf(cells),
-  }));
-  return { entries, dateCells: entries.map(({ cells }) => dateCell(cells)) };
+export function listEntries(table: Table, columns: readonly Column[]): Entries {
+  const rows = bodyRows(table, columns);
+  const weights = columns.filter(({ role }) => role === 'weight');
+  const weightsOf = weightReader(weights, rows, false);
+  const has = (role: Role): boolean => columns.some((column) => column.role === role);
+  // One line above all the rows is a title. Several, from the first row on, name each its own rows.
+  const headed =
+    !has('variety') &&
+    rows[0]?.[2].variety !== undefined &&
+    rows.some(([, , { variety }]) => variety !== rows[0]![2].variety);
+  const entries = rows.map(([row, written, heading], dateIndex): Entry => {
+    const cells = cellsByRole(written, columns);
+    cells.crop ??= heading.crop;
+    if (headed) cells.variety = heading.variety;
+    const fault = splitFigure(written, table.header.length, weights[weights.length - 1], columns);
+    return { row, dateIndex, cells, weights: weightsOf(written), fault };
+  });
+  return {
+    entries,
+    dates: dateParts(
+      rows,
+      entries.map(({ cells }) => cells),
+    ),
+  };
 }

@@ -1,13 +1,14 @@
 import { groupBy } from '../domain/lists';
 import { refuse } from '../domain/refusal';
 import { GRAMS_PER } from '../domain/weight';
-import { once, textOf, wordsOf } from './cells';
-import type { Entry, WeightCell } from './entries';
-import { amountsOf, decimalMark, isDoubtful, type Mark, unitOfWord, valueOf } from './number-cells';
+import { once, textOf } from './cells';
+import type { Entry } from './entries';
+import { amountsOf, decimalMark, isDoubtful, type Mark, valueOf } from './number-cells';
 import type { Answers, Cell, Question, Unit } from './types';
+import { measureOf } from './vocabulary';
+import type { WeightCell } from './weight-cells';
 
 const HEAVIEST_COLUMN = -2;
-const COUNT_WORDS = /^(?:each|ea|count|fruits?|pieces?|pcs|tomato(?:es)?|items?)$/;
 
 /** A whole number, with or without a word for what it counts. Throws `Refused`. */
 export function countIn(cell: Cell | undefined): number | null {
@@ -38,9 +39,9 @@ export function readFigures(
   hints: { titleUnit?: Answers['unit']; heaviestUnit?: Unit },
 ): Figures {
   const parse = once(amountsOf);
+  // "5 lb bag" names a unit, but not the figure's.
   const stated = once(
-    (cell: Cell): Answers['unit'] | 'unknown' =>
-      unitOfWord(wordsOf(cell)) ?? (COUNT_WORDS.test(wordsOf(cell)) ? 'count' : 'unknown'),
+    (cell: Cell): Answers['unit'] | 'unknown' => (!/\d/.test(textOf(cell)) && measureOf(cell)) || 'unknown',
   );
   const heaviestOf = ({ cells }: Entry): WeightCell[] =>
     cells.heaviest === undefined
@@ -76,6 +77,13 @@ export function readFigures(
     ]),
   );
   const sheetMark = decimalMark(amountsIn(all));
+  const markInUnit = once((unit: Unit) =>
+    decimalMark(
+      amountsIn(
+        all.filter(({ weight, entry }) => (parse(weight.cell)?.[0]?.unit ?? unitFor(weight, entry)) === unit),
+      ),
+    ),
+  );
 
   const questions: Question[] = [];
   const bare = all.find(
@@ -98,6 +106,12 @@ export function readFigures(
       message: `Is the decimal mark a point or a comma, as in “${textOf(doubt.weight.cell)}” in row ${doubt.entry.row}?`,
     });
 
+  function markFor({ column, unit: ofColumn }: WeightCell, unit: Unit): Mark | undefined {
+    // Among other units, "0,5 kg" doesn't make "1,250 g" a gram and a quarter.
+    if (unit === 'g' && (ofColumn ?? fallback) !== 'g') return answers.decimal ?? markInUnit(unit);
+    return marks.get(column) ?? (unit === 'oz' ? sheetMark : undefined);
+  }
+
   function grams(weights: WeightCell[], entry: Entry): number | null {
     let total: number | null = null;
     for (const weight of weights) {
@@ -105,11 +119,7 @@ export function readFigures(
         const unit = amount.unit ?? unitFor(weight, entry);
         if (!unit || unit === 'unknown' || unit === 'count')
           refuse(`“${textOf(entry.cells.unit ?? weight.cell)}” names no unit of weight`);
-        const value = valueOf(
-          amount,
-          marks.get(weight.column) ?? (unit === 'oz' ? sheetMark : undefined),
-          unit,
-        );
+        const value = valueOf(amount, markFor(weight, unit), unit);
         if (Number.isNaN(value)) refuse(`“${textOf(weight.cell)}” is not a weight`);
         if (value < 0) refuse(`“${textOf(weight.cell)}” is less than zero`);
         total = (total ?? 0) + value * GRAMS_PER[unit];

@@ -4,8 +4,8 @@ import type { Answers, Cell, Unit } from './types';
 const UNIT_WORDS: [Unit, RegExp][] = [
   ['kg', /^(?:kgs?|kilos?|kilogram(?:me?)?s?|кг)$/],
   ['g', /^(?:g|gr|gms?|gram(?:me?)?s?|gramos|grammi|г|гр)$/],
-  ['lb', /^(?:lbs?|pounds?)$/],
-  ['oz', /^(?:ozs?|ounces?)$/],
+  ['lb', /^(?:lbs?|pounds?|libras?)$/],
+  ['oz', /^(?:ozs?|ounces?|onzas?)$/],
 ];
 
 export function unitOfWord(word: string): Unit | undefined {
@@ -36,6 +36,8 @@ export function amountsOf(cell: Cell | undefined): Amount[] | null {
     .replace('⁄', '/')
     .replace('−', '-')
     .replace(/\s+/g, ' ')
+    .replace(/(\d) ?# ?(?=\d)/, '$1 lb ')
+    .replace(/([a-z]\.?) ?(?:and|&|\+) ?(?=\d)/, '$1 ')
     .replace(/^['+]/, '');
   const amounts: Amount[] = [];
   while (rest && amounts.length < 2) {

@@ -1,11 +1,11 @@
-import { unzipSync, zipSync } from 'fflate';
+import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import readWorkbook from 'read-excel-file/universal';
 
 import { messageOf, refuse, Refused } from '../domain/refusal';
 import { SHEET_FILES } from '../export/columns';
 import type { PickedFile } from './picked-file';
-import type { Cell, Grid } from './types';
+import { readSheets } from './read-workbook';
+import type { Grid } from './types';
 
 const MAX_BYTES = 20 * 2 ** 20;
 const MAX_UNPACKED_BYTES = 100 * 2 ** 20;
@@ -69,11 +69,6 @@ function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
   return unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels|csv)$/.test(name) });
 }
 
-function cellOf(value: unknown): Cell {
-  if (value instanceof Date) return value.toISOString().slice(0, 10);
-  return typeof value === 'number' ? value : String(value ?? '');
-}
-
 async function readZip(bytes: Uint8Array): Promise<Book> {
   const files = unpack(bytes);
   if (SHEET_FILES.every((name) => name in files)) {
@@ -84,13 +79,9 @@ async function readZip(bytes: Uint8Array): Promise<Book> {
       'This is neither an .xlsx workbook nor an export from this app. Save it as .xlsx or “CSV UTF-8”, or if it is a backup, use Restore.',
     );
   }
-  // Packed again without compression, because the reader needs a Worker to inflate a large part and Hermes has none.
-  const sheets = await readWorkbook(zipSync(files, { level: 0 }).buffer as ArrayBuffer);
-  if (sheets.some(({ data }) => data.length > MAX_ROWS + SPARE_ROWS)) refuse(TOO_MANY_ROWS);
-  return {
-    isExport: false,
-    sheets: sheets.map(({ sheet, data }) => ({ name: sheet, grid: data.map((row) => row.map(cellOf)) })),
-  };
+  const sheets = await readSheets(files);
+  if (sheets.some(({ grid }) => grid.length > MAX_ROWS + SPARE_ROWS)) refuse(TOO_MANY_ROWS);
+  return { isExport: false, sheets };
 }
 
 /** The sheets that hold anything. Throws `Refused`, with the cause, for a file that can't be read. */

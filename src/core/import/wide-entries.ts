@@ -1,110 +1,212 @@
-import { bodyRows } from './body-rows';
-import { isBlank, textOf, wordsOf } from './cells';
+import { type BodyRow, bodyRows } from './body-rows';
+import { isBlank, spread, textOf, wordsOf } from './cells';
 import type { Column } from './columns';
+import { isSerialDate } from './contents';
 import { writtenDate } from './date-cells';
-import { cellsByRole, dateCell, type Entries, type Entry, weightReader } from './entries';
-import { isSerialDate, type Table } from './find-header';
+import { cellsByRole, dateParts, type Entries, type Entry } from './entries';
+import type { Table } from './find-tables';
 import { amountsOf, unitsIn } from './number-cells';
-import type { Cell, Grid } from './types';
-import { isCrop, isTotalLabel, nameInHeader, roleOfHeader } from './vocabulary';
+import { sumsUp } from './totals';
+import type { Cell } from './types';
+import { isAside, isCrop, isMeasure, isTotalLabel, measureOf, roleOfHeader, splitHeader } from './vocabulary';
+import { weightReader } from './weight-cells';
 
 const isNothing = (cell: Cell | undefined): boolean => isBlank(cell) || /^0+(?:[.,]0*)?$/.test(textOf(cell));
 
-/** A row's cells, with each gap taking the cell to its left, as merged cells read. */
-function spread(cells: Cell[] | undefined, width: number): string[] {
-  let last = '';
-  return Array.from({ length: width }, (_, index) => (last = textOf(cells?.[index]) || last));
+/** The columns that hold one harvest in each row, such as a count, pounds and ounces. */
+interface Series {
+  first: Column;
+  /** Undefined where nothing was picked. */
+  read(cells: Cell[]): { weights: Entry['weights']; fruit: Cell | undefined } | undefined;
+}
+
+/** Gathers the columns of one key. Two of one key and unit are two harvests. */
+function seriesOf(
+  columns: readonly Column[],
+  rows: readonly BodyRow[],
+  describe: (column: Column) => { key: string; measure: string },
+): Series[] {
+  const series = new Map<string, { first: Column; weights: Column[]; fruit?: Column }>();
+  for (const column of columns) {
+    const described = describe(column);
+    const measure = measureOf(described.measure);
+    let { key } = described;
+    while (
+      measure === 'count'
+        ? series.get(key)?.fruit
+        : series.get(key)?.weights.some(({ unit }) => unit === measure)
+    )
+      key += '+';
+    const one = series.get(key) ?? { first: column, weights: [] };
+    if (measure === 'count') one.fruit = column;
+    else one.weights.push({ ...column, unit: measure });
+    series.set(key, one);
+  }
+  return [...series.values()].map(({ first, weights: weightColumns, fruit: fruitColumn }) => {
+    const weightsOf = weightReader(weightColumns, rows, true);
+    return {
+      first,
+      read(cells) {
+        const weights = weightsOf(cells).filter(({ cell }) => !isNothing(cell));
+        const fruit =
+          fruitColumn && !isNothing(cells[fruitColumn.index]) ? cells[fruitColumn.index] : undefined;
+        return weights.length > 0 || fruit !== undefined ? { weights, fruit } : undefined;
+      },
+    };
+  });
+}
+
+/** The crop, the variety and the measure that the rows of a header give each column. */
+function namesAbove(
+  { heads }: Table,
+  figures: readonly Column[],
+  width: number,
+): { crop?: string; variety: string; measure: string }[] {
+  const start = figures[0]?.index ?? 0;
+  const over = (row: Cell[]): Cell[] => row.map((cell, index) => (index < start ? '' : cell));
+  const nameOf = (cell: Cell): string => splitHeader(cell).name || (isTotalLabel(cell) ? textOf(cell) : '');
+  const named = heads.filter((row) => figures.some(({ index }) => splitHeader(row[index]).name));
+  const nameRow =
+    named.findLast(
+      (row) => !['crop', 'region', 'source', 'vendor'].includes(roleOfHeader(row[start - 1]) ?? ''),
+    ) ??
+    named[0] ??
+    [];
+  const cropRow = named.findLast((row) => row !== nameRow && over(row).some(isCrop));
+  const crops = spread(over(cropRow ?? []), width);
+  const measures = heads
+    .filter((row) => !named.includes(row))
+    .map((row) =>
+      spread(
+        over(row).map((cell) => (isMeasure(cell) ? cell : '')),
+        width,
+      ),
+    );
+  let spanning: Cell = '';
+  return Array.from({ length: width }, (_, index) => {
+    const own = index < start ? '' : (nameRow[index] ?? '');
+    // A name spans the gaps to its right, as merged cells read, but not into the next crop.
+    if (nameOf(own) || crops[index] !== crops[index - 1]) spanning = own;
+    const measure = [
+      ...measures.map((row) => row[index]),
+      splitHeader(isBlank(own) ? spanning : own).measure,
+    ].join(' ');
+    return {
+      crop: cropRow && nameOf(crops[index]!),
+      variety: nameOf(spanning),
+      measure: measureOf(measure) ? measure : (unitsIn(wordsOf(crops[index]))[0] ?? ''),
+    };
+  });
 }
 
 /** Dates down the side, and a column or a few for each variety, perhaps under the names of crops. */
-export function downEntries(grid: Grid, table: Table, columns: readonly Column[]): Entries {
-  const rows = [...bodyRows(grid, table, columns)];
+export function downEntries(table: Table, columns: readonly Column[]): Entries {
+  const rows = bodyRows(table, columns);
   const keys = columns
     .filter(({ role }) => role && ['date', 'year', 'month', 'day', 'notes', 'unit', 'region'].includes(role))
     .filter(({ role, content }) => role !== 'region' || content === 'text');
-  const figures = columns.filter(
+  const numbers = columns.filter(
     (column) =>
-      !keys.includes(column) && column.role !== 'ignore' && column.sample.some((cell) => amountsOf(cell)),
+      !keys.includes(column) && (column.content === 'empty' || column.sample.some((cell) => amountsOf(cell))),
   );
-  const namesAbove = figures.every(({ header }) => !nameInHeader(header));
-  const names = spread(
-    namesAbove
-      ? grid[table.headerRow - 1]
-      : table.header.map((cell) => nameInHeader(cell) || (isTotalLabel(cell) ? cell : '')),
+  const names = namesAbove(
+    table,
+    numbers.filter(({ role, header, content }) => role !== 'ignore' && (header || content !== 'empty')),
     columns.length,
   );
-  const groupRow = grid[table.headerRow - (namesAbove ? 2 : 1)];
-  const crops = groupRow?.some((cell, index) => index >= (figures[0]?.index ?? 0) && isCrop(cell))
-    ? spread(groupRow, columns.length)
-    : [];
-
-  const series = new Map<string, { variety: string; crop?: string; weights: Column[]; fruit?: Column }>();
-  for (const column of figures) {
-    const [variety = '', crop] = [names[column.index], crops[column.index]];
-    if (isTotalLabel(variety) || isTotalLabel(crop) || isTotalLabel(column.header)) continue;
-    const measure = roleOfHeader(column.header.slice(nameInHeader(column.header).length));
-    const counts = measure === 'fruit' || measure === 'quantity';
-    // Two columns of one name and unit are two plants.
-    let key = `${crop}|${variety}`;
-    while (
-      counts ? series.get(key)?.fruit : series.get(key)?.weights.some(({ unit }) => unit === column.unit)
-    )
-      key += '+';
-    const one = series.get(key) ?? { variety, crop, weights: [] };
-    if (counts) one.fruit = column;
-    else one.weights.push({ ...column, unit: column.unit ?? unitsIn(wordsOf(crop))[0] });
-    series.set(key, one);
-  }
-  const readers = [...series.values()].map((one) => ({
-    ...one,
-    weightsOf: weightReader(one.weights, rows, true),
-  }));
+  const lastName = numbers.findLast(({ header }) => splitHeader(header).name)?.index ?? Infinity;
+  // A bare "lbs" after the last name is the day's total, unless the other names have one too.
+  const measuresEach = numbers.some(({ header, index }) => index < lastName && isMeasure(header));
+  const parts = numbers.filter(({ index, role, header, content }) => {
+    const { crop, variety } = names[index]!;
+    const isSum =
+      [variety, crop, header].some(isTotalLabel) || (index > lastName && isMeasure(header) && !measuresEach);
+    return role !== 'ignore' && content !== 'empty' && !isSum && !isAside(variety);
+  });
+  const early = rows.slice(0, 500).map(([, cells]) => cells);
+  const figures = parts.filter(
+    (column, at) =>
+      (at > 0 && at < parts.length - 1) ||
+      !sumsUp(
+        column,
+        parts.filter((other) => other !== column),
+        early,
+      ),
+  );
+  const series = seriesOf(figures, rows, ({ index }) => {
+    const { crop, variety, measure } = names[index]!;
+    return { key: `${crop}|${variety}`, measure };
+  });
   const shared = rows.map(([, cells]) => cellsByRole(cells, keys));
-  const entries = rows.flatMap(([row, cells], dateIndex) =>
-    readers.flatMap(({ variety, crop, fruit, weightsOf }): Entry[] => {
-      const weights = weightsOf(cells).filter(({ cell }) => !isNothing(cell));
-      const count = fruit && !isNothing(cells[fruit.index]) ? cells[fruit.index] : undefined;
-      return weights.length > 0 || count !== undefined
-        ? [
-            {
-              row,
-              dateIndex,
-              weights,
-              cells: { ...shared[dateIndex], variety, crop: crop && nameInHeader(crop), fruit: count },
-            },
-          ]
-        : [];
+  const entries = rows.flatMap(([row, cells, heading], dateIndex) =>
+    series.flatMap(({ first, read }): Entry | [] => {
+      const picked = read(cells);
+      if (!picked) return [];
+      const { crop = heading.crop, variety } = names[first.index]!;
+      return {
+        row,
+        dateIndex,
+        weights: picked.weights,
+        cells: { ...shared[dateIndex], variety, crop, fruit: picked.fruit },
+      };
     }),
   );
-  return { entries, dateCells: shared.map(dateCell) };
+  return { entries, dates: dateParts(rows, shared) };
 }
 
-/** A row for each variety, and a column for each date. */
-export function acrossEntries(grid: Grid, table: Table, columns: readonly Column[]): Entries {
+/** A row or a few for each variety, and a column or a few for each date. */
+export function acrossEntries(table: Table, columns: readonly Column[]): Entries {
+  const rows = bodyRows(table, columns);
+  const isDated = ({ header }: Column): boolean => Boolean(writtenDate(header)) || isSerialDate(header);
+  const start = columns.findIndex(isDated);
+  // Figures under a mistyped date are listed with the reason, and not passed over.
+  const isMisdated = ({ index, header, role, content }: Column): boolean =>
+    index > start && content === 'number' && !role && /\d|^\p{L}+ \(/u.test(header) && !isTotalLabel(header);
   const dated = columns.filter(
-    ({ header, role }) => role !== 'ignore' && (writtenDate(header) || isSerialDate(header)),
+    (column) => column.role !== 'ignore' && (isDated(column) || isMisdated(column)),
   );
   const keys = columns.filter(
     (column) => !dated.includes(column) && column.content !== 'number' && column.role !== 'notes',
   );
+  const measures = table.heads.filter((cells) => dated.some(({ index }) => isMeasure(cells[index]))).pop();
+  const series = seriesOf(dated, rows, ({ header, index }) => ({
+    key: header,
+    measure: textOf(measures?.[index]),
+  }));
+
+  const entries: Entry[] = [];
   let crop: Cell | undefined;
-  const entries = [...bodyRows(grid, table, columns)].flatMap(([row, cells, section]) => {
-    const { variety, ...shared } = cellsByRole(cells, keys);
+  let last: { variety?: Cell; measures: unknown[]; entries: Entry[] } = { measures: [], entries: [] };
+  for (const [row, cells, heading] of rows) {
+    const { variety: written, unit: unitCell, ...shared } = cellsByRole(cells, keys);
     // A crop is often named once, beside or above its first variety.
-    crop = shared.crop ?? section ?? crop;
-    const unit = unitsIn(wordsOf(textOf(variety).slice(nameInHeader(variety).length)))[0];
-    return dated.flatMap(({ index }, dateIndex): Entry[] =>
-      isNothing(cells[index])
-        ? []
-        : [
-            {
-              row,
-              dateIndex,
-              cells: { ...shared, crop, variety: unit ? nameInHeader(variety) : variety },
-              weights: [{ cell: cells[index]!, column: -1, unit }],
-            },
-          ],
-    );
-  });
-  return { entries, dateCells: dated.map(({ header }) => header) };
+    crop = shared.crop ?? heading.crop ?? crop;
+    if (isAside(written)) continue;
+    const split = splitHeader(written);
+    const measure = measureOf(unitCell ?? split.measure);
+    const variety =
+      (measure && !unitCell ? split.name : written) || (measure && !shared.crop ? last.variety : undefined);
+    // A row of counts and a row of weights for one variety are the same harvests.
+    if (!measure || variety !== last.variety || last.measures.includes(measure))
+      last = { variety, measures: [], entries: [] };
+    last.measures.push(measure);
+    for (const [dateIndex, { read }] of series.entries()) {
+      const picked = read(cells);
+      if (!picked) continue;
+      let entry = last.entries[dateIndex];
+      if (!entry) {
+        entry = {
+          row,
+          dateIndex,
+          weights: [],
+          cells: { ...shared, crop, variety, unit: measure ? undefined : unitCell },
+        };
+        entries.push((last.entries[dateIndex] = entry));
+      }
+      entry.cells.fruit ??= measure === 'count' ? picked.weights[0]?.cell : picked.fruit;
+      if (measure !== 'count')
+        entry.weights.push(...picked.weights.map((weight) => ({ ...weight, unit: weight.unit ?? measure })));
+    }
+  }
+  return { entries, dates: series.map(({ first }) => ({ date: first.header })) };
 }
