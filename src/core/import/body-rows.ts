@@ -22,6 +22,7 @@ function recordRows(table: Table, columns: readonly Column[]): BodyRow[] {
   const ditto = once(isDitto);
   const rows: BodyRow[] = [];
   const above: Cell[] = [];
+  let ownDates = false;
   // The year of a title is the grower's to correct, so it is left to the hints.
   let heading: Heading = { ...firstHeading(table), year: undefined };
 
@@ -41,7 +42,9 @@ function recordRows(table: Table, columns: readonly Column[]): BodyRow[] {
         !heading.date &&
         !(said.date ?? said.crop ?? said.year);
       if (!isName && (!isNumber || said.year)) {
-        heading = { ...heading, ...(said.crop && { variety: undefined }), ...said };
+        // Among rows with dates of their own, a date alone is a day when nothing was picked.
+        if (!(said.date && ownDates))
+          heading = { ...heading, ...(said.crop && { variety: undefined }), ...said };
         continue;
       }
     }
@@ -50,8 +53,8 @@ function recordRows(table: Table, columns: readonly Column[]): BodyRow[] {
       ? written.map((cell, at) => (ditto(cell) ? (above[at] ?? cell) : cell))
       : written;
     cells.forEach((cell, at) => cell === '' || (above[at] = cell));
-    // A date on a line of its own lasts until a row has one.
-    if (heading.date && dateAt >= 0 && !isBlank(cells[dateAt])) heading = { ...heading, date: undefined };
+    ownDates ||= dateAt >= 0 && !isBlank(cells[dateAt]);
+    if (ownDates && heading.date) heading = { ...heading, date: undefined };
     rows.push([row + 1, cells, heading]);
   }
   return rows;

@@ -3,9 +3,10 @@ import type { Cell } from './types';
 
 /** A cell's text, or empty when it says "not recorded". */
 export function textOf(cell: Cell | undefined): string {
-  const text = String(cell ?? '')
-    .replace(/[\u200b\ufeff]/g, '')
-    .trim();
+  if (typeof cell !== 'string') return String(cell ?? '');
+  // Most cells need nothing done, and each is looked at many times.
+  if (cell === '' || /^[0-9A-MO-Za-mo-z][ -~]*[!-~]$|^\d$/.test(cell)) return cell;
+  const text = cell.replace(/[\u200b\ufeff]/g, '').trim();
   return /^(?:n\/?a|#n\/a|nan|null|[-–—]+)$/i.test(text) ? '' : text;
 }
 

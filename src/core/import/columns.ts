@@ -116,9 +116,16 @@ function findNames(columns: Column[], open: Column[], datesAcross: boolean): voi
   const areCodes = ({ sample }: Column): boolean => sample.every((cell) => /^\D{0,3}\d+$/.test(textOf(cell)));
   // With "Roma (g)" and "Sungold (g)", the names are in the header.
   const weighed = open.filter(({ unit, header }) => unit && splitHeader(header).name && !isAside(header));
+  // Words to the right of several columns of figures are remarks on them.
+  const followsFigures = ({ index }: Column): boolean =>
+    open.filter(
+      (column) => column.index < index && column.header && !column.role && column.content === 'number',
+    ).length > 1;
   const names =
     texts.find((column) => column.role === 'plant' && !areCodes(column)) ??
-    ((unknown.length === 1 && weighed.length < 2) || datesAcross ? unknown[0] : undefined);
+    ((unknown.length === 1 && weighed.length < 2 && !followsFigures(unknown[0]!)) || datesAcross
+      ? unknown[0]
+      : undefined);
   if (names) names.role = 'variety';
 }
 

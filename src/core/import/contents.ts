@@ -8,6 +8,8 @@ export type Content = 'date' | 'number' | 'text' | 'empty';
 export function contentOf(cell: Cell | undefined): Content {
   if (typeof cell === 'number' || /^\d+$/.test(cell ?? '')) return 'number';
   if (isBlank(cell)) return 'empty';
+  // A formula that failed stands where a figure should.
+  if (/^(?:#[A-Z/0]+[!?]$|=)/.test(textOf(cell))) return 'number';
   // A well-known variety.
   if (/^4th of july$/i.test(textOf(cell))) return 'text';
   return writtenDate(cell) ? 'date' : amountsOf(cell) ? 'number' : 'text';

@@ -97,8 +97,8 @@ function beginWithYear(dates: readonly Written[]): boolean {
 
 /** Whether the months run on across New Year with none in the middle of the year, as a southern season's do. */
 function isSouthern(months: readonly number[]): boolean {
-  const has = (from: number, to: number): boolean => months.some((month) => month >= from && month <= to);
-  return has(11, 12) && has(1, 3) && !has(7, 8);
+  const crosses = months.some((month, at) => at > 0 && Math.abs(month - months[at - 1]!) >= 9);
+  return crosses && !months.some((month) => month === 7 || month === 8);
 }
 
 export interface DateColumn {
@@ -153,6 +153,7 @@ export function readDates(
 
   let year = firstYear ?? 2000;
   let lastMonth = 0;
+  const exists = once((iso: string) => isDate(iso) && iso >= '1900' && iso < '2200');
   const dates = written.map((date, index) => {
     if (!date) return textOf(cells[index]) ? { fault: `“${textOf(cells[index])}” is not a date` } : null;
     const [month, day] = inOrder(date);
@@ -161,9 +162,7 @@ export function readDates(
       year += lastMonth === 12 && month === 1 ? 1 : lastMonth === 1 && month === 12 ? -1 : 0;
     if (month <= 12) lastMonth = month;
     const iso = `${date.year ?? year + yearsOn(date)}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
-    return isDate(iso) && iso >= '1900' && iso < '2200'
-      ? iso
-      : { fault: `“${textOf(cells[index])}” is not a date` };
+    return exists(iso) ? iso : { fault: `“${textOf(cells[index])}” is not a date` };
   });
   return {
     dates,

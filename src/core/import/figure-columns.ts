@@ -13,22 +13,22 @@ const isWhole = ({ sample, unit }: Column): boolean =>
 /** "Weight" beats "Total", which may be a running one, and that beats a part such as "Sold". */
 const rankOf = ({ header }: Column): number => (isTotalLabel(header) ? 1 : isPlainMeasure(header) ? 0 : 2);
 
+const isPair = (left: Column, right: Column | undefined): boolean =>
+  left.index + 1 === right?.index &&
+  isWhole(left) &&
+  UNIT_PAIRS.some(({ big, small }) => left.unit === big && right.unit === small);
+
 /** Leaves out all but the best of some columns. False when there is nothing to choose by. */
 function keepBest(rivals: Column[]): boolean {
   const rank = Math.min(...rivals.map(rankOf));
-  const best = rivals.filter((column) => rankOf(column) === rank);
-  // "Total weight (lb)" and "oz" beside it are the halves of one weight.
-  const isPair = (left: Column, right: Column): boolean =>
-    left.index + 1 === right.index &&
-    isWhole(left) &&
-    UNIT_PAIRS.some(({ big, small }) => left.unit === big && right.unit === small);
-  for (const column of rivals)
-    if (
-      !best.some(
-        (kept) => kept === column || isPair(column, kept) || (best.length === 1 && isPair(kept, column)),
-      )
-    )
-      column.role = 'ignore';
+  const ranked = rivals.filter((column) => rankOf(column) === rank);
+  // Pounds with ounces to their right are the halves of one weight, whatever else they are called.
+  const pairs = rivals.flatMap((left, at) =>
+    isPair(left, rivals[at + 1]) ? [rivals.slice(at, at + 2)] : [],
+  );
+  const pair = pairs.filter((halves) => halves.some((half) => ranked.includes(half)));
+  const best = pair.length === 1 ? pair[0]! : ranked;
+  for (const column of rivals) if (!best.includes(column)) column.role = 'ignore';
   const clear = new Set(best.map(({ unit }) => unit)).size === best.length;
   if (!clear) for (const column of best) column.role = undefined;
   return clear;
@@ -46,7 +46,7 @@ export function settleFigures(
       ({ role, index, content }) => roles.includes(role) && !(index in answered) && content !== 'empty',
     );
   const unknown = open(undefined).filter(({ content }) => content === 'number');
-  if (open('weight').length === 0 && !Object.values(answered).includes('weight')) {
+  if (!has('weight')) {
     const quantities = open('quantity', 'fruit').filter(
       (column) =>
         hasUnits(column) ||

@@ -73,9 +73,9 @@ export function lineAt(grid: Grid, row: number): Line {
   return { row, cells, contents, dates, numbers, texts, roles, isWords };
 }
 
-/** Whether a row is dates and perhaps labels. A year may stand in its corner. */
+/** Whether a row is dates and perhaps labels. Years may head its names or its totals. */
 export const isRowOfDates = ({ dates, numbers, cells }: Line): boolean =>
-  dates > 0 && numbers === (isYear(cells[0]) ? 1 : 0);
+  dates > 0 && numbers === cells.filter(isYear).length;
 
 /** The row of dates that has figures under it, and names rather than more dates down the side. */
 function datesAcrossIn(top: Line[]): Line | undefined {

@@ -1,6 +1,7 @@
 import { filledIn, isBlank, isDitto, once, rowKey, textOf, wordsOf } from './cells';
 import { type Content, contentOf, isFigure } from './contents';
 import { findHeader, type Header, isRowOfDates, lineAt } from './find-header';
+import { unitInTitles } from './headings';
 import type { Cell, Grid } from './types';
 import { isKeyHeader, isTotalLabel, roleOfHeader } from './vocabulary';
 
@@ -60,12 +61,14 @@ function endOf(grid: Grid, table: Header, content: (cell: Cell) => Content): num
     .slice(table.firstRow, table.firstRow + MOST_TITLE_ROWS)
     .some((_, at) => hasFigure(table.firstRow + at));
   for (let row = table.firstRow + 1; row < grid.length; row++) {
-    if (!isHeader(row) || (table.heads.length === 1 && rowKey(grid[row]!) === rowKey(own))) continue;
+    if (!isHeader(row)) continue;
     const isTitle = (above: number): boolean =>
       filledIn(grid[above]!).length < 2 || (hasFigures && !hasFigure(above));
     let end = row;
     while (end > Math.max(table.firstRow + 1, row - MOST_TITLE_ROWS) && isTitle(end - 1)) end--;
-    return end;
+    const repeats = table.heads.length === 1 && rowKey(grid[row]!) === rowKey(own);
+    // "Fruit count" over the same header starts a table of other figures.
+    if (!repeats || unitInTitles(grid.slice(end, row).flat())) return end;
   }
   return grid.length;
 }

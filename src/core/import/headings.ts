@@ -13,6 +13,12 @@ const ASIDE =
   /\d[-/.]\d\d?[-/.]\d|export|print|updat|generat|creat|\b(?:since|saved|goal|target|last|than|vs)\b/i;
 const TITLE = /\b(?:log|harvests?|season|records?|journal|diary|yields?|week|notes?|continued)\b/;
 
+const telling = (titles: readonly Cell[]): string =>
+  titles
+    .map(textOf)
+    .filter((title) => !ASIDE.test(title))
+    .join(' | ');
+
 function yearIn(text: string): number | undefined {
   const years = new Set(text.match(/(?<!\d)(?:19|20)\d\d(?!\d)/g));
   return years.size === 1 ? Number([...years][0]) : undefined;
@@ -38,7 +44,7 @@ export function headingOf(cell: Cell): Heading {
   return isName && words ? { variety: text.replace(/^variety: *|:$/i, '') } : dated;
 }
 
-export const titleRows = ({ grid, startRow, headerRow, firstRow }: Table): Cell[][] =>
+const titleRows = ({ grid, startRow, headerRow, firstRow }: Table): Cell[][] =>
   grid.slice(startRow, headerRow < 0 ? firstRow : headerRow);
 
 /** What the lines above a table's header say of its first rows. */
@@ -49,6 +55,15 @@ export function firstHeading(table: Table): Heading {
   return Object.assign({}, ...lines.map(([cell]) => headingOf(cell!)));
 }
 
+/** The one unit that some titles name, or else whether they say that the figures are counts. */
+export function unitInTitles(titles: readonly Cell[]): Answers['unit'] {
+  // The unit of "52 lb so far" belongs to that figure alone, and a comment's "#" counts nothing.
+  const words = wordsOf(telling(titles).replace(/(?<!\d)\d{1,3} ?\p{L}+|#(?! of )/gu, ''));
+  const units = unitsIn(words);
+  if (units.length > 0) return units.length === 1 ? units[0] : undefined;
+  return /\b(?:counts?|number of)\b/.test(words) ? 'count' : undefined;
+}
+
 export interface Hints {
   year?: number;
   unit?: Answers['unit'];
@@ -57,13 +72,7 @@ export interface Hints {
 /** The year and the unit that the sheet's name, its titles and its headers give, where they give just one. */
 export function titleHints(table: Table, sheetName: string, wide: boolean): Hints {
   const corner = wide ? table.header.slice(0, table.datesAcross ? 3 : 1) : [];
-  const titles = [sheetName, ...titleRows(table).flat(), ...corner]
-    .map(textOf)
-    .filter((title) => !ASIDE.test(title))
-    .join(' | ');
-  // The unit of "52 lb so far" belongs to that figure alone.
-  const words = wordsOf(titles.replace(/(?<!\d)\d{1,3} ?\p{L}+/gu, ''));
-  const units = unitsIn(words);
-  const counts = wide && units.length === 0 && /\b(?:counts?|number of)\b/.test(words);
-  return { year: yearIn(titles), unit: counts ? 'count' : units.length === 1 ? units[0] : undefined };
+  const titles = [sheetName, ...titleRows(table).flat(), ...corner];
+  const unit = unitInTitles(titles);
+  return { year: yearIn(telling(titles)), unit: unit === 'count' && !wide ? undefined : unit };
 }

@@ -29,6 +29,7 @@ const AMOUNT =
 /** Null when the cell is not made of numbers and units. */
 export function amountsOf(cell: Cell | undefined): Amount[] | null {
   if (typeof cell === 'number') return [{ digits: cell }];
+  if (cell && /^\d+$/.test(cell)) return [{ digits: Number(cell) }];
   let rest = textOf(cell)
     .replace(/(\d)([¼-¾⅐-⅞])/, '$1 $2')
     .normalize('NFKC')

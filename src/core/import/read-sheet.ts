@@ -88,11 +88,11 @@ export async function readSheet(
     if (namesCrops && !answers.only && isBlank(entry.cells.crop)) refuse('It names no crop');
     if (kind === 'seeds') records.seeds.push(seedLotOf(entry, date, column('quantity')?.header ?? ''));
     else if (kind === 'plantings') records.plantings.push(plantingOf(entry, date, sheetYear));
-    else
-      records.harvests.push({
-        ...placeOf(entry),
-        ...check({ date: date ?? refuse(NO_DATE), ...figures.of(entry), notes: notesOf(entry) }),
-      });
+    else {
+      const facts = check({ date: date ?? refuse(NO_DATE), notes: notesOf(entry), ...figures.of(entry) });
+      // Several times faster than spreading both.
+      records.harvests.push(Object.assign(placeOf(entry), facts));
+    }
   }
   const skipped = new Map<string, Skipped>();
   for (const [index, entry] of taken.entries()) {

@@ -134,9 +134,9 @@ export const isPlainTomato = (cell: Cell | undefined): boolean => /^tomato(?:e?s
 export const isTomatoType = (cell: Cell | undefined): boolean => TOMATO_TYPE.test(wordsOf(cell));
 export const isCrop = (cell: Cell | undefined): boolean => isTomato(cell) || OTHER_CROP.test(wordsOf(cell));
 
-/** Whether a cell is a crop's name and little else, as "Peppers" is and "Red Pepper Surprise" isn't. */
+/** Whether a cell is a crop's name and little else, as "Peppers" and "Pepper - Bell" are and "Red Pepper Surprise" isn't. */
 export const namesCrop = (cell: Cell | undefined): boolean => {
-  const words = wordsOf(cell).split(' ');
+  const words = wordsOf(textOf(cell).split(/ [-–—] |[,:(]/)[0]).split(' ');
   return words.length <= 2 && isCrop(words[words.length - 1]);
 };
 

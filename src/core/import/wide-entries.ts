@@ -1,7 +1,7 @@
 import { type BodyRow, bodyRows } from './body-rows';
 import { isBlank, spread, textOf, wordsOf } from './cells';
 import type { Column } from './columns';
-import { isSerialDate } from './contents';
+import { isSerialDate, isYear } from './contents';
 import { writtenDate } from './date-cells';
 import { cellsByRole, dateParts, type Entries, type Entry } from './entries';
 import type { Table } from './find-tables';
@@ -61,6 +61,7 @@ function namesAbove(
   { heads }: Table,
   figures: readonly Column[],
   width: number,
+  measuresEach: boolean,
 ): { crop?: string; variety: string; measure: string }[] {
   const start = figures[0]?.index ?? 0;
   const over = (row: Cell[]): Cell[] => row.map((cell, index) => (index < start ? '' : cell));
@@ -91,10 +92,18 @@ function namesAbove(
       ...measures.map((row) => row[index]),
       splitHeader(isBlank(own) ? spanning : own).measure,
     ].join(' ');
+    // In "Roma, lbs", the column with the name holds the count.
+    const next = nameRow[index + 1];
+    const counts =
+      nameOf(own) &&
+      isMeasure(next) &&
+      !isTotalLabel(next) &&
+      roleOfHeader(next) === 'weight' &&
+      measuresEach;
     return {
       crop: cropRow && nameOf(crops[index]!),
       variety: nameOf(spanning),
-      measure: measureOf(measure) ? measure : (unitsIn(wordsOf(crops[index]))[0] ?? ''),
+      measure: measureOf(measure) ? measure : counts ? 'count' : (unitsIn(wordsOf(crops[index]))[0] ?? ''),
     };
   });
 }
@@ -107,16 +116,20 @@ export function downEntries(table: Table, columns: readonly Column[]): Entries {
     .filter(({ role, content }) => role !== 'region' || content === 'text');
   const numbers = columns.filter(
     (column) =>
-      !keys.includes(column) && (column.content === 'empty' || column.sample.some((cell) => amountsOf(cell))),
+      !keys.includes(column) &&
+      (['empty', 'number'].includes(column.content) || column.sample.some((cell) => amountsOf(cell))),
+  );
+  const lastName = numbers.findLast(({ header }) => splitHeader(header).name)?.index ?? Infinity;
+  // A bare "lbs" after the last name is the day's total, unless the other names have one too.
+  const measuresEach = numbers.some(
+    ({ header, index }) => index < lastName && isMeasure(header) && !isTotalLabel(header),
   );
   const names = namesAbove(
     table,
     numbers.filter(({ role, header, content }) => role !== 'ignore' && (header || content !== 'empty')),
     columns.length,
+    measuresEach,
   );
-  const lastName = numbers.findLast(({ header }) => splitHeader(header).name)?.index ?? Infinity;
-  // A bare "lbs" after the last name is the day's total, unless the other names have one too.
-  const measuresEach = numbers.some(({ header, index }) => index < lastName && isMeasure(header));
   const parts = numbers.filter(({ index, role, header, content }) => {
     const { crop, variety } = names[index]!;
     const isSum =
@@ -161,7 +174,12 @@ export function acrossEntries(table: Table, columns: readonly Column[]): Entries
   const start = columns.findIndex(isDated);
   // Figures under a mistyped date are listed with the reason, and not passed over.
   const isMisdated = ({ index, header, role, content }: Column): boolean =>
-    index > start && content === 'number' && !role && /\d|^\p{L}+ \(/u.test(header) && !isTotalLabel(header);
+    index > start &&
+    content === 'number' &&
+    !role &&
+    /\d|^\p{L}+ \(/u.test(header) &&
+    !isTotalLabel(header) &&
+    !isYear(header);
   const dated = columns.filter(
     (column) => column.role !== 'ignore' && (isDated(column) || isMisdated(column)),
   );
