@@ -43,6 +43,7 @@ function samplesOf(grid: Grid, { firstRow, headerRow }: Header, endRow: number):
 function endOf(grid: Grid, table: Header, content: (cell: Cell) => Content): number {
   const own = grid[table.headerRow] ?? [];
   const names = new Set(filledIn(own).map(wordsOf));
+  const [isShared, isKey] = [once((cell: Cell) => names.has(wordsOf(cell))), once(isKeyHeader)];
   const hasFigure = (row: number): boolean => grid[row]!.some((cell) => isFigure(content(cell)));
   function isHeader(row: number): boolean {
     const cells = grid[row]!;
@@ -54,8 +55,8 @@ function endOf(grid: Grid, table: Header, content: (cell: Cell) => Content): num
         )
       );
     if (hasFigure(row) || filledIn(cells).length < 2) return false;
-    const shared = filledIn(cells).filter((cell) => names.has(wordsOf(cell))).length;
-    return cells.some(isKeyHeader) || shared > (isBlank(own[0]) && isBlank(cells[0]) ? 0 : 1);
+    const shared = filledIn(cells).filter(isShared).length;
+    return cells.some(isKey) || shared > (isBlank(own[0]) && isBlank(cells[0]) ? 0 : 1);
   }
   const hasFigures = grid
     .slice(table.firstRow, table.firstRow + MOST_TITLE_ROWS)

@@ -38,7 +38,7 @@ export function amountsOf(cell: Cell | undefined): Amount[] | null {
     .replace('−', '-')
     .replace(/\s+/g, ' ')
     .replace(/(\d) ?# ?(?=\d)/, '$1 lb ')
-    .replace(/([a-z]\.?) ?(?:and|&|\+) ?(?=\d)/, '$1 ')
+    .replace(/([a-z]{2}\.?) ?(?:and|&|\+) ?(?=\d)/, '$1 ')
     .replace(/^['+]/, '');
   const amounts: Amount[] = [];
   while (rest && amounts.length < 2) {

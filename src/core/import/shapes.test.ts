@@ -556,6 +556,7 @@ test.each<[string, string, Answers, string]>([
     '07-20 Roma 1; 07-20 Krim 2',
   ],
   ['a comment above the varieties', '# back garden\nDate,Roma,Krim\n2026-07-20,1,2', {}, 'asks unit'],
+  ['exponents', 'Date,Variety,g\n2026-07-20,Roma,1.25E+03', {}, '07-20 Roma 1250'],
 ])('a sheet with %s', async (_shape, text, answers, expected) => {
   expect(await outcome(strToU8(text), answers)).toEqual(expected.split('; '));
 });
