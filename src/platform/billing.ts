@@ -1,10 +1,10 @@
-import { requireOptionalNativeModule } from 'expo';
 import type { ProductSubscription, Purchase, PurchaseIOS } from 'expo-iap';
 import { Platform } from 'react-native';
 
 import type { Billing, Offer, OnSubscribed, PurchaseOutcome } from '@/core/domain/billing';
 import { addDays, dateAt, type IsoDate } from '@/core/domain/dates';
 
+import { hasNativeModule } from './native-module';
 import { owner } from './owner';
 
 /** Google Play tells a device no expiry, so a listed subscription is trusted for this long, and then asked about again. */
@@ -39,7 +39,7 @@ function offerOf(product: ProductSubscription): Offer {
 /** Null where there is no store: its module is missing, or the owner has set no product. */
 export async function openBilling(onSubscribed: OnSubscribed): Promise<Billing | null> {
   const sku = owner.productId;
-  if (!sku || !requireOptionalNativeModule('ExpoIap')) return null;
+  if (!sku || !hasNativeModule('ExpoIap')) return null;
   const iap = await import('expo-iap');
   let buying: { resolve(outcome: PurchaseOutcome): void; reject(error: unknown): void } | null = null;
 

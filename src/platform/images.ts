@@ -1,19 +1,18 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  type ImagePickerOptions,
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from 'expo-image-picker';
+import type { ImagePickerOptions } from 'expo-image-picker';
 
 import { fitWithin, type Jpeg, type PickedImage } from '@/core/media/photos';
+
+import { hasNativeModule, unavailable } from './native-module';
 
 /** The system's library picker asks for no permission, but a device's policy can still refuse it. */
 export async function pickImages(
   source: 'camera' | 'library',
   limit: number,
 ): Promise<PickedImage[] | 'denied'> {
+  if (!hasNativeModule('ExponentImagePicker')) unavailable('Adding a photo');
+  const { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } =
+    await import('expo-image-picker');
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
   const options: ImagePickerOptions = { mediaTypes: ['images'], exif: true, quality: 1 };
   try {
@@ -35,6 +34,8 @@ export async function pickImages(
 
 /** Draws the image afresh, upright and within each size in turn, which leaves all of its metadata behind. */
 export async function encodeJpegs(uri: string, longSides: readonly number[]): Promise<Jpeg[]> {
+  if (!hasNativeModule('ExpoImageManipulator')) unavailable('Adding a photo');
+  const { ImageManipulator, SaveFormat } = await import('expo-image-manipulator');
   const jpegs: Jpeg[] = [];
   let image = await ImageManipulator.manipulate(uri).renderAsync();
   for (const longSide of longSides) {

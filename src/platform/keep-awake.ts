@@ -1,9 +1,11 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { hasNativeModule } from './native-module';
 
 /** Keeps the screen on, where the device allows it, and returns the way to stop. */
 export function keepAwake(tag: string): () => void {
   const ignore = (): void => {};
-  const activated = activateKeepAwakeAsync(tag);
+  if (!hasNativeModule('ExpoKeepAwake')) return ignore;
+  const library = import('expo-keep-awake');
+  const activated = library.then(({ activateKeepAwakeAsync }) => activateKeepAwakeAsync(tag));
   activated.catch(ignore);
-  return () => void activated.then(() => deactivateKeepAwake(tag)).catch(ignore);
+  return () => void activated.then(async () => (await library).deactivateKeepAwake(tag)).catch(ignore);
 }

@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+
+import { hasNativeModule, unavailable } from './native-module';
 
 export type Write = (bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
 
@@ -10,6 +11,8 @@ export async function shareFile(
   type: string,
   fill: (write: Write) => Promise<void>,
 ): Promise<void> {
+  if (!hasNativeModule('ExpoSharing')) unavailable('Sharing a file');
+  const { shareAsync } = await import('expo-sharing');
   // Another app may still be reading the last file when the sheet closes, so that goes only now.
   const folder = new Directory(Paths.cache, 'sharing');
   if (folder.exists) folder.delete();

@@ -16,6 +16,12 @@ async function compose() {
   return launch(`/journal/write?seasonId=${seasonId}&plantIds=${plantId}`);
 }
 
+async function record() {
+  await compose();
+  await tap('Record your voice');
+  await tap('Stop recording');
+}
+
 test('check 6: an entry with a photo shows on both plants, also after the documents folder has moved', async () => {
   const app = await compose();
   await type('What do you see?', 'Flowering');
@@ -70,11 +76,12 @@ test('a denied camera, library and microphone are each explained, and the entry 
 
 test.each([true, false])('dictation is offered only where it runs on the device: %s', async (onDevice) => {
   device.onDeviceSpeech = onDevice;
-  await compose();
-  await tap('Record your voice');
-  await tap('Stop recording');
+  await record();
   await seeLabel('Play recording');
-  if (!onDevice) return expect(screen.queryByLabelText('Turn into text')).toBeNull();
+  if (!onDevice) {
+    await see('Dictation is unavailable on this device.');
+    return expect(screen.queryByLabelText('Turn into text')).toBeNull();
+  }
   await tap('Turn into text');
   await screen.findByDisplayValue('First truss has set.');
   expect(device.speechStarted).toMatchObject([
@@ -92,4 +99,24 @@ test('a recipe’s photo is read into its text on iOS alone', async () => {
     return expect(screen.queryByLabelText('Read the text in the photos')).toBeNull();
   await tap('Read the text in the photos');
   expect(await screen.findByDisplayValue(/Six tomatoes\s+One onion/)).toBeTruthy();
+});
+
+test('without its native module, dictation says that it is unavailable, and the clip is kept', async () => {
+  device.missing.add('ExpoSpeechRecognition');
+  await record();
+  await see('Dictation is unavailable on this device.');
+  expect(await seeLabel('Play recording')).toBeTruthy();
+});
+
+test.each([
+  ['ExpoImageManipulator', /^Adding a photo is unavailable/],
+  ...(Platform.OS === 'ios' ? [['ExpoTextExtractor', /Reading a photo is unavailable/]] : []),
+])('without %s, a recipe says what is unavailable', async (module, words) => {
+  device.missing.add(module);
+  await (await phoneJournal()).season();
+  await launch('/recipe/edit');
+  await tap('Add a photo');
+  await tap('Choose from library');
+  if (module === 'ExpoTextExtractor') await tap('Read the text in the photos');
+  expect(await see(words)).toBeTruthy();
 });

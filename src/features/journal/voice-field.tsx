@@ -10,6 +10,7 @@ import { canDictate, transcribe } from '@/platform/dictation';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
 
 import { useServices } from '../shell/services';
 import { ClipPlayer, ClipRecorder } from './load-audio';
@@ -23,9 +24,9 @@ interface VoiceFieldProps {
 
 export function VoiceField({ clip, onChange, onRecording, onWords }: VoiceFieldProps): ReactElement {
   const { journal, files } = useServices();
-  const [dictation, setDictation] = useState<'absent' | 'ready' | 'working'>('absent');
+  const [dictation, setDictation] = useState<'asking' | 'absent' | 'ready' | 'working'>('asking');
   const [fault, setFault] = useState<string | null>(null);
-  useEffect(() => void canDictate().then((can) => can && setDictation('ready')), []);
+  useEffect(() => void canDictate().then((can) => setDictation(can ? 'ready' : 'absent')), []);
 
   async function dictate(recorded: NewMedia): Promise<void> {
     setDictation('working');
@@ -50,7 +51,7 @@ export function VoiceField({ clip, onChange, onRecording, onWords }: VoiceFieldP
     <Column gap="sm">
       <ClipPlayer clip={clip} />
       <Row wrap>
-        {dictation !== 'absent' && (
+        {(dictation === 'ready' || dictation === 'working') && (
           <Button
             label={dictation === 'working' ? 'Listening…' : 'Turn into text'}
             icon={Captions}
@@ -60,6 +61,7 @@ export function VoiceField({ clip, onChange, onRecording, onWords }: VoiceFieldP
         )}
         <Button kind="quiet" label="Remove recording" icon={Trash} onPress={() => onChange(null)} />
       </Row>
+      {dictation === 'absent' && <Text tone="muted">Dictation is unavailable on this device.</Text>}
       {fault && <Notice kind="warning" message={fault} />}
     </Column>
   );

@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import { type ReactElement, useState } from 'react';
 
 import { countOf } from '@/core/domain/numbers';
-import { refusalOf, refuse } from '@/core/domain/refusal';
+import { messageOf, refusalOf, refuse, Refused } from '@/core/domain/refusal';
 import { thumbnailFileName } from '@/core/media/files';
 import { dayTaken, MAX_PHOTO_BYTES, PHOTO_SIDE, type PickedImage, THUMBNAIL_SIDE } from '@/core/media/photos';
 import { type NewMedia, storeMedia } from '@/core/media/store-media';
@@ -19,12 +19,15 @@ import { type Services, useServices } from '../shell/services';
 
 async function keepPhoto({ journal, files }: Services, image: PickedImage): Promise<NewMedia> {
   if (image.size > MAX_PHOTO_BYTES) refuse(`${image.name} is larger than 50 MB.`);
-  const [photo, thumbnail] = await encodeJpegs(image.uri, [PHOTO_SIDE, THUMBNAIL_SIDE]).catch(() =>
-    refuse(
-      /\.hei[cf]$/i.test(image.name)
-        ? `${image.name} is a HEIC photo, which can’t be read here. Save it as a JPEG first.`
-        : `${image.name} isn’t a picture that can be read.`,
-    ),
+  const [photo, thumbnail] = await encodeJpegs(image.uri, [PHOTO_SIDE, THUMBNAIL_SIDE]).catch(
+    (error: unknown) => {
+      if (error instanceof Refused) throw error;
+      refuse(
+        /\.hei[cf]$/i.test(image.name)
+          ? `${image.name} is a HEIC photo, which can’t be read here. Save it as a JPEG first.`
+          : `${image.name} isn’t a picture that can be read.`,
+      );
+    },
   );
   const { bytes, width, height } = photo!;
   const id = journal.newId();
@@ -51,9 +54,12 @@ export function usePhotoPicker(): { ask: (request: Request) => void; status: Rea
     setTrouble({});
     const faults: string[] = [];
     // The sheet stays until the picker has closed: iOS can't present from a sheet that is going away.
-    const images = await pickImages(source, limit).catch(
-      (error: Error) => (faults.push(`The ${source} is unavailable (${error.message}).`), []),
-    );
+    const images = await pickImages(source, limit).catch((error: unknown) => {
+      faults.push(
+        error instanceof Refused ? error.message : `The ${source} is unavailable (${messageOf(error)}).`,
+      );
+      return [];
+    });
     setRequest(null);
     if (images === 'denied') return setTrouble({ denied: source });
     if (images.length > limit) faults.push(`There was room for only ${countOf(limit, 'photo')}.`);

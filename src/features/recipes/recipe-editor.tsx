@@ -69,7 +69,7 @@ function RecipeForm({ recipe }: { recipe: Recipe | null }): ReactElement {
           icon={ScanText}
           onPress={() =>
             void readPhotos(read).catch((error: unknown) =>
-              toast(`The text could not be read (${messageOf(error)})`),
+              toast(`The text could not be read: ${messageOf(error)}`),
             )
           }
         />

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { Refused } from '@/core/domain/refusal';
 import type { CloudFolder } from '@/core/sync/cloud-folder';
 import { webDavFolder } from '@/core/sync/webdav';
 import { checkLogin, type WebDavLogin } from '@/core/sync/webdav-login';
@@ -21,7 +22,12 @@ function folderOf(connection: Connection): CloudFolder | null {
 }
 
 export async function loadConnection(): Promise<void> {
-  useSync.setState({ folder: folderOf(await vault.get<Connection>('connection')) });
+  const connection = await vault.get<Connection>('connection').catch((error: unknown) => {
+    // A build with no keychain could not remember being told to stop, so it never starts.
+    if (error instanceof Refused) useSync.setState({ folder: null });
+    throw error;
+  });
+  useSync.setState({ folder: folderOf(connection) });
 }
 
 /** Tries a WebDAV login before keeping it. */

@@ -1,4 +1,12 @@
+import { TurboModuleRegistry } from 'react-native';
+
 import { device as mockDevice } from '../device';
+
+const get = TurboModuleRegistry.get;
+jest.spyOn(TurboModuleRegistry, 'get').mockImplementation((name) => {
+  if (mockDevice.missing?.has(name)) return null;
+  return ['CloudStorageCloudKit', 'RNViewShot'].includes(name) ? {} : get(name);
+});
 
 jest.mock('expo', () => {
   const events = new (require('node:events').EventEmitter)();

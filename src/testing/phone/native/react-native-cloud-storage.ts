@@ -1,13 +1,4 @@
-import { TurboModuleRegistry } from 'react-native';
-
 import { device as mockDevice } from '../device';
-
-const get = TurboModuleRegistry.get;
-jest
-  .spyOn(TurboModuleRegistry, 'get')
-  .mockImplementation((name) =>
-    name === 'CloudStorageCloudKit' ? (mockDevice.missing?.has(name) ? null : {}) : get(name),
-  );
 
 // A file from another device lists as ".NAME.icloud", can't be read until it is asked for, and the first asking fails.
 jest.mock('react-native-cloud-storage', () => {
