@@ -53,6 +53,9 @@ export async function openBilling(onSubscribed: OnSubscribed): Promise<Billing |
     return until !== null && until >= dateAt(Date.now());
   }
 
+  const deliverAll = async (purchases: Purchase[]): Promise<boolean> =>
+    (await Promise.all(purchases.map(deliver))).some(Boolean);
+
   function onError(error: { code?: string; message: string }): void {
     if (error.code === iap.ErrorCode.UserCancelled) buying?.resolve('cancelled');
     else if (error.code === iap.ErrorCode.DeferredPayment || error.code === iap.ErrorCode.Pending)
@@ -66,7 +69,11 @@ export async function openBilling(onSubscribed: OnSubscribed): Promise<Billing |
     iap.purchaseUpdatedListener(
       (purchase) =>
         void deliver(purchase).then(
-          (active) => buying?.resolve(active ? 'purchased' : 'pending'),
+          (active) => {
+            // iOS also replays old transactions here, and one that has ended is no answer.
+            if (active) buying?.resolve('purchased');
+            else if (purchase.purchaseState !== 'purchased') buying?.resolve('pending');
+          },
           (error: unknown) => buying?.reject(error),
         ),
     ),
@@ -85,8 +92,7 @@ export async function openBilling(onSubscribed: OnSubscribed): Promise<Billing |
     await iap.initConnection();
     if (restore) await iap.restorePurchases();
     // Expired ones too, because a subscription in its grace period is past its expiry.
-    const purchases = await iap.getAvailablePurchases({ onlyIncludeActiveItemsIOS: false });
-    return (await Promise.all(purchases.map(deliver))).some(Boolean);
+    return deliverAll(await iap.getAvailablePurchases({ onlyIncludeActiveItemsIOS: false }));
   }
 
   return {
@@ -103,6 +109,15 @@ export async function openBilling(onSubscribed: OnSubscribed): Promise<Billing |
               apple: { sku },
               google: { skus: [sku], subscriptionOffers: offerToken ? [{ sku, offerToken }] : [] },
             },
+          })
+          .then(async (reply) => {
+            // iOS answers here too, and only here when the listener has met the transaction before.
+            const purchases = [reply ?? []]
+              .flat()
+              .filter(({ purchaseState }) => purchaseState === 'purchased');
+            if (Platform.OS !== 'ios' || purchases.length === 0) return;
+            if (await deliverAll(purchases)) resolve('purchased');
+            else reject(new Error('the store sent a subscription that has ended. Try again'));
           })
           .catch(onError);
       }).finally(() => (buying = null));

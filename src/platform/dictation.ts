@@ -9,14 +9,15 @@ const ANDROID_13 = 33;
 const ANDROID_ON_DEVICE_SERVICE = 'com.google.android.as';
 
 const recognizer = (): Recognizer | null => requireOptionalNativeModule<Recognizer>('ExpoSpeechRecognition');
-const language = (): string => getLocales()[0].languageTag;
+// Android adds the grower's choice of units, as in "en-GB-u-mu-celsius".
+const language = (): string => getLocales()[0].languageTag.replace(/-u-.*/, '');
 
 /** The library falls back to a server without saying so, so it is used only where it surely needn't. */
 export async function canDictate(): Promise<boolean> {
   const speech = recognizer();
   if (!speech?.supportsOnDeviceRecognition()) return false;
-  if (Platform.OS !== 'android') return true;
-  if (Platform.Version < ANDROID_13) return false;
+  if (Platform.OS === 'android' && Platform.Version < ANDROID_13) return false;
+  // Only a language and region on this list will start: "en-GB" does, and "en-DE" may not.
   const locales = await speech
     .getSupportedLocales({ androidRecognitionServicePackage: ANDROID_ON_DEVICE_SERVICE })
     .catch(() => null);
@@ -30,21 +31,25 @@ export async function transcribe(uri: string, names: string[]): Promise<string> 
     throw new Error('this device can’t do it without sending the recording away');
   if (Platform.OS === 'ios' && !(await speech.requestSpeechRecognizerPermissionsAsync()).granted)
     throw new Error('speech recognition is turned off for this app in Settings');
+  // The library wants this even for a file, and a clip may have been recorded on another device.
+  if (!(await speech.requestMicrophonePermissionsAsync()).granted)
+    throw new Error('the microphone is turned off for this app in Settings');
   const sentences: string[] = [];
-  let fault: string | null = null;
   return new Promise((resolve, reject) => {
+    function finish(fault: string): void {
+      for (const listener of listeners) listener.remove();
+      if (sentences.length > 0) resolve(sentences.join(' '));
+      else reject(new Error(fault));
+    }
     const listeners = [
       speech.addListener(
         'result',
         ({ isFinal, results }) =>
           void (isFinal && results[0] && sentences.push(results[0].transcript.trim())),
       ),
-      speech.addListener('error', ({ message, error }) => void (fault = message || error)),
-      speech.addListener('end', () => {
-        for (const listener of listeners) listener.remove();
-        if (sentences.length > 0) resolve(sentences.join(' '));
-        else reject(new Error(fault ?? 'no words were heard'));
-      }),
+      // No `end` follows the error when iOS can't make its recognizer.
+      speech.addListener('error', ({ message, error }) => finish(message || error)),
+      speech.addListener('end', () => finish('no words were heard')),
     ];
     speech.start({
       lang: language(),

@@ -10,6 +10,8 @@ import type { CloudFolder } from '@/core/sync/cloud-folder';
 
 const FOLDER = '/journal';
 const NEWEST = 'newest-';
+const UNAVAILABLE =
+  'iCloud is unavailable. Sign in to it, and turn on iCloud Drive for this app, in Settings.';
 const { AppData } = CloudStorageScope;
 
 const hasCode = (error: unknown, ...codes: string[]): boolean =>
@@ -21,11 +23,12 @@ export function iCloudFolder(): CloudFolder | null {
   return {
     account: 'iCloud',
     async list() {
-      if (!(await CloudStorage.isCloudAvailable()))
-        throw new Error(
-          'iCloud is unavailable. Sign in to it, and turn on iCloud Drive for this app, in Settings.',
-        );
-      if (!(await CloudStorage.exists(FOLDER, AppData))) await CloudStorage.mkdir(FOLDER, AppData);
+      if (!(await CloudStorage.isCloudAvailable())) throw new Error(UNAVAILABLE);
+      const exists = await CloudStorage.exists(FOLDER, AppData).catch((error: unknown) => {
+        // The grower is signed in, but iCloud has given this app no container.
+        throw hasCode(error, CloudStorageErrorCode.DIRECTORY_NOT_FOUND) ? new Error(UNAVAILABLE) : error;
+      });
+      if (!exists) await CloudStorage.mkdir(FOLDER, AppData);
       // A file that is not downloaded yet may be listed as ".NAME.icloud".
       return (await CloudStorage.readdir(FOLDER, AppData)).map((name) =>
         name.replace(/^\.(.+)\.icloud$/, '$1'),

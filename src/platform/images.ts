@@ -1,9 +1,10 @@
 import { File } from 'expo-file-system';
 import type { ImagePickerOptions } from 'expo-image-picker';
 
-import { fitWithin, type Jpeg, type PickedImage } from '@/core/media/photos';
+import type { Jpeg, PickedImage } from '@/core/media/photos';
 
 import { hasNativeModule, unavailable } from './native-module';
+import { discard, takeFile } from './temporary-file';
 
 /** The system's library picker asks for no permission, but a device's policy can still refuse it. */
 export async function pickImages(
@@ -24,7 +25,8 @@ export async function pickImages(
       name: fileName ?? 'This photo',
       size: fileSize ?? new File(uri).size,
       takenAt: async () => exif?.DateTimeOriginal as string | undefined,
-      release: () => {},
+      // The picker's copy still says where it was taken. What Android can't type, it gives uncopied.
+      release: () => void (uri.startsWith('file:') && discard(new File(uri))),
     }));
   } catch (error) {
     if (/permission/i.test(String((error as { code?: string }).code))) return 'denied';
@@ -37,16 +39,24 @@ export async function encodeJpegs(uri: string, longSides: readonly number[]): Pr
   if (!hasNativeModule('ExpoImageManipulator')) unavailable('Adding a photo');
   const { ImageManipulator, SaveFormat } = await import('expo-image-manipulator');
   const jpegs: Jpeg[] = [];
-  let image = await ImageManipulator.manipulate(uri).renderAsync();
-  for (const longSide of longSides) {
-    const larger = image;
-    image = await ImageManipulator.manipulate(larger).resize(fitWithin(larger, longSide)).renderAsync();
-    larger.release();
-    const { uri: saved, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.82 });
-    const file = new File(saved);
-    jpegs.push({ bytes: await file.bytes(), width, height });
-    file.delete();
+  // Each holds a bitmap that the garbage collector is slow to free.
+  const held: { release(): void }[] = [];
+  try {
+    for (const longSide of longSides) {
+      // Told the bounds, it never decodes the whole of a 50-megapixel photo.
+      const context = ImageManipulator.manipulate(uri, { maxWidth: longSide, maxHeight: longSide });
+      held.push(context);
+      const image = await context.renderAsync();
+      held.push(image);
+      const {
+        uri: saved,
+        width,
+        height,
+      } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.82 });
+      jpegs.push({ bytes: await takeFile(saved), width, height });
+    }
+    return jpegs;
+  } finally {
+    for (const bitmap of held) bitmap.release();
   }
-  image.release();
-  return jpegs;
 }

@@ -2,6 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { MediaFiles } from '@/core/media/files';
 
+import { discard } from './temporary-file';
+
 export function openMediaFiles(folderName: string): MediaFiles {
   const folder = (): Directory => new Directory(Paths.document, folderName);
   const existing = (name: string): File | null => {
@@ -12,8 +14,13 @@ export function openMediaFiles(folderName: string): MediaFiles {
     async write(name, bytes) {
       folder().create({ idempotent: true, intermediates: true });
       const partial = new File(folder(), `${name}.partial`);
-      await partial.write(bytes);
-      await partial.move(new File(folder(), name), { overwrite: true });
+      try {
+        await partial.write(bytes);
+        await partial.move(new File(folder(), name), { overwrite: true });
+      } catch (error) {
+        discard(partial);
+        throw error;
+      }
     },
     read: async (name) => (await existing(name)?.bytes()) ?? null,
     has: async (name) => existing(name) !== null,

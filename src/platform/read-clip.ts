@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { takeFile } from './temporary-file';
 
 export interface Clip {
   bytes: Uint8Array<ArrayBuffer>;
@@ -7,5 +7,5 @@ export interface Clip {
 
 /** Takes a finished recording out of the recorder's temporary place. */
 export async function readClip(uri: string): Promise<Clip> {
-  return { bytes: await new File(uri).bytes(), format: 'm4a' };
+  return { bytes: await takeFile(uri), format: 'm4a' };
 }

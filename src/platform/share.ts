@@ -1,7 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { hasNativeModule, unavailable } from './native-module';
+import { discard } from './temporary-file';
 
 export type Write = (bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
 
@@ -21,11 +22,14 @@ export async function shareFile(
   file.create();
   const handle = file.open(FileMode.WriteOnly);
   try {
-    await fill((bytes) => handle.writeBytes(bytes));
-  } finally {
-    handle.close();
+    await fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+  } catch (error) {
+    // It may be what filled the phone.
+    discard(file);
+    throw error;
   }
-  await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
+  // iOS goes by the name. Given a type, it adds that type's usual ending to a name that has another.
+  await shareAsync(file.uri, { dialogTitle: name, ...(Platform.OS === 'android' && { mimeType: type }) });
 }
 
 export async function shareText(title: string, text: string): Promise<void> {

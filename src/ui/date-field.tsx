@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, use, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
@@ -23,12 +23,18 @@ export function DateField({ label, value, onChange, error, hint, optional }: Dat
   const colors = useColors();
   const scheme = use(SchemeContext);
   const shown = value ? formatDate(value) : 'Not set';
-  const ios = Platform.OS === 'ios';
+  const calendar = {
+    mode: 'date',
+    value: value ? noonOn(value) : new Date(),
+    onValueChange: (_event: unknown, picked: Date): void => onChange(dateAt(picked.getTime())),
+  } as const;
 
   function toggle(): void {
     Keyboard.dismiss();
+    // As a component, Android's dialog would go back to `value` at each render.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(calendar);
     // The iOS calendar opens with today marked, and reports no change when today is tapped.
-    if (ios && !picking && !value) onChange(dateAt(Date.now()));
+    if (!picking && !value) onChange(dateAt(Date.now()));
     setPicking(!picking);
   }
 
@@ -53,20 +59,9 @@ export function DateField({ label, value, onChange, error, hint, optional }: Dat
           />
         )}
       </Row>
+      {/* The iOS calendar also reports each turn of its month wheel, so it stays open until tapped shut. */}
       {picking && (
-        <DateTimePicker
-          mode="date"
-          display={ios ? 'inline' : 'default'}
-          value={value ? noonOn(value) : new Date()}
-          accentColor={colors.tomato}
-          themeVariant={scheme}
-          onDismiss={() => setPicking(false)}
-          onValueChange={(_event, picked) => {
-            // The iOS calendar also reports each turn of its month wheel, so it stays open until tapped shut.
-            if (!ios) setPicking(false);
-            onChange(dateAt(picked.getTime()));
-          }}
-        />
+        <DateTimePicker {...calendar} display="inline" accentColor={colors.tomato} themeVariant={scheme} />
       )}
     </Field>
   );

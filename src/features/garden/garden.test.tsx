@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { harvestLog } from '@/core/queries/harvests';
 import { seasons } from '@/core/queries/seasons';
-import { launch, phoneJournal, see, seeLabel, tap, type } from '@/testing/phone/app';
+import { chooseDay, launch, phoneJournal, see, seeLabel, tap, type } from '@/testing/phone/app';
 
 async function gardenOf(...labels) {
   const journal = await phoneJournal();
@@ -68,7 +68,7 @@ test('check 5: a heaviest fruit above the total blocks the save, and a picked da
   await type('Total weight in grams', '400');
   await type('Heaviest fruit in grams', '500');
   await tap(/^Date, /);
-  await fireEvent(screen.getByTestId('date-picker'), 'valueChange', {}, new Date(2026, 6, 20, 0, 30));
+  await chooseDay(new Date(2026, 6, 20, 0, 30));
   await tap('Save harvest');
   await see('Heaviest fruit can’t weigh more than the whole harvest');
   expect(await harvestLog(journal.db, {})).toEqual([]);

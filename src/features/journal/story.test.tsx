@@ -5,7 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { launch, phoneJournal, see, seeLabel, tap, type } from '@/testing/phone/app';
-import { device } from '@/testing/phone/device';
+import { device, filesIn } from '@/testing/phone/device';
 
 import { twoPlants } from '../../../e2e/support/gardens';
 
@@ -119,4 +119,84 @@ test.each([
   await tap('Choose from library');
   if (module === 'ExpoTextExtractor') await tap('Read the text in the photos');
   expect(await see(words)).toBeTruthy();
+});
+
+async function addPhoto() {
+  await compose();
+  await tap('Add a photo');
+  await tap('Take a photo');
+}
+
+test('a photo is never decoded whole, and leaves no bitmap or copy behind', async () => {
+  await addPhoto();
+  await seeLabel('Remove photo 1');
+  expect(device.bitmaps).toEqual({ held: new Set(), largest: 2048 * 1536 });
+  await waitFor(() => expect(filesIn('cache')).toEqual([]));
+});
+
+test('on a full phone, the storage is blamed and not the photo, and no part of it is left', async () => {
+  device.full = true;
+  await addPhoto();
+  await see(/storage is full/);
+  expect([filesIn('documents'), filesIn('cache'), device.bitmaps.held.size]).toEqual([[], [], 0]);
+});
+
+test('recording works again once the microphone is free, and leaves no copy behind', async () => {
+  device.microphone = 'busy';
+  await compose();
+  await tap('Record your voice');
+  await see(/^The recording didn’t work/);
+  device.microphone = 'free';
+  await tap('Record your voice');
+  await tap('Stop recording');
+  await seeLabel('Play recording');
+  expect(filesIn('cache')).toEqual([]);
+});
+
+test('a recording that the phone lost is not kept as a clip', async () => {
+  device.microphone = 'cut off';
+  await record();
+  await see('The recording didn’t work: nothing was recorded');
+  expect(filesIn('documents')).toEqual([]);
+});
+
+test('a clip is heard on a silenced phone that has recorded nothing since launch', async () => {
+  await record();
+  await seeLabel('Play recording');
+  device.audioMode = {};
+  await tap('Play recording');
+  await waitFor(() => expect(device.heard).toBe(1));
+});
+
+test('a clip that can’t be played is offered as a file, under its own name', async () => {
+  device.unplayable = true;
+  await record();
+  await tap('Play recording');
+  await tap('Get the file');
+  await waitFor(() => expect(device.shared).toHaveLength(1));
+  expect(device.shared[0].name).toMatch(/\.m4a$/);
+  expect(device.shared[0].mimeType).toBe(Platform.OS === 'android' ? 'audio/mp4' : undefined);
+});
+
+test('dictation is not offered in a language that the recognizer lacks', async () => {
+  device.language = 'en-DE';
+  await record();
+  expect(await see('Dictation is unavailable on this device.')).toBeTruthy();
+});
+
+test('dictation takes no notice of the units in the phone’s language', async () => {
+  device.language = 'en-GB-u-mu-celsius';
+  await record();
+  await tap('Turn into text');
+  await waitFor(() => expect(device.speechStarted).toMatchObject([{ lang: 'en-GB' }]));
+});
+
+test('dictation that can’t start says why, and can be tried again', async () => {
+  device.speechFault = 'No recognizer';
+  await record();
+  await tap('Turn into text');
+  await see(/could not be turned into text: No recognizer/);
+  device.denied.add('microphone');
+  await tap('Turn into text');
+  expect(await see(/the microphone is turned off for this app/)).toBeTruthy();
 });

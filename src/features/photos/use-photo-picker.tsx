@@ -21,7 +21,9 @@ async function keepPhoto({ journal, files }: Services, image: PickedImage): Prom
   if (image.size > MAX_PHOTO_BYTES) refuse(`${image.name} is larger than 50 MB.`);
   const [photo, thumbnail] = await encodeJpegs(image.uri, [PHOTO_SIDE, THUMBNAIL_SIDE]).catch(
     (error: unknown) => {
-      if (error instanceof Refused) throw error;
+      // Neither is the picture's fault.
+      if (error instanceof Refused || (error as { code?: string }).code === 'ERR_IMAGE_WRITE_FAILED')
+        throw error;
       refuse(
         /\.hei[cf]$/i.test(image.name)
           ? `${image.name} is a HEIC photo, which can’t be read here. Save it as a JPEG first.`

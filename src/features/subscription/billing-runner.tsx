@@ -23,6 +23,8 @@ export function BillingRunner(): null {
     return () => {
       stop();
       void opening.then((billing) => billing?.close());
+      // A closed store would record a purchase in a journal that is no longer open.
+      useBilling.setState({ billing: undefined });
     };
   }, [journal]);
   return null;

@@ -67,6 +67,12 @@ if (Platform.OS === 'ios') {
       expect(await seeLabel('A1, Brandywine, 900 g')).toBeTruthy();
     });
 
+    test('signed in with no container for the app, the grower is told what to turn on', async () => {
+      device.iCloud.container = false;
+      await launch('/sync');
+      expect(await see(/^Sync paused\. iCloud is unavailable/)).toBeTruthy();
+    });
+
     test('without its native module, sync is off and the app still runs', async () => {
       device.missing.add('CloudStorageCloudKit');
       await launch('/sync');

@@ -1,7 +1,8 @@
+import { useEventListener } from 'expo';
 import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { MEDIA_TYPES, mediaFileName } from '@/core/media/files';
 import type { NewMedia } from '@/core/media/store-media';
@@ -15,11 +16,15 @@ import { useMediaUri } from '../../photos/use-media-uri';
 import { reportFailure } from '../../shell/report-failure';
 import { useServices } from '../../shell/services';
 import { clockTime } from '../clock-time';
+import { enterPlaybackMode } from './playback-mode';
 
 function Player({ clip, uri }: { clip: NewMedia; uri: string }): ReactElement {
   const { files } = useServices();
   const player = useAudioPlayer(uri, { updateInterval: 250 });
-  const { playing, currentTime, didJustFinish, error } = useAudioPlayerStatus(player);
+  const { playing, currentTime, didJustFinish } = useAudioPlayerStatus(player);
+  // An error is told once, and the next status wipes it.
+  const [failed, setFailed] = useState(false);
+  useEventListener(player, 'playbackStatusUpdate', ({ error }) => void (error && setFailed(true)));
   // A browser's own recordings don't say how long they are.
   const length = clip.durationMs ?? 0;
 
@@ -31,11 +36,12 @@ function Player({ clip, uri }: { clip: NewMedia; uri: string }): ReactElement {
       );
   }
   async function play(): Promise<void> {
+    await enterPlaybackMode();
     if (didJustFinish || currentTime * 1000 >= length - 200) await player.seekTo(0);
     player.play();
   }
 
-  if (error) {
+  if (failed) {
     return (
       <Notice kind="warning" message="This device can’t play the recording’s format. Another app may.">
         <Button
@@ -51,7 +57,9 @@ function Player({ clip, uri }: { clip: NewMedia; uri: string }): ReactElement {
         washed
         label={playing ? 'Pause recording' : 'Play recording'}
         icon={playing ? Pause : Play}
-        onPress={() => (playing ? player.pause() : void play())}
+        onPress={() =>
+          playing ? player.pause() : void play().catch(reportFailure('The recording could not be played'))
+        }
       />
       <Column grow>
         <Progress

@@ -12,7 +12,7 @@ import { AppState, Platform } from 'react-native';
 
 import { messageOf } from '@/core/domain/refusal';
 import { type NewMedia, storeMedia } from '@/core/media/store-media';
-import { readClip } from '@/platform/read-clip';
+import { type Clip, readClip } from '@/platform/read-clip';
 import { sha256 } from '@/platform/sha256';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -22,6 +22,7 @@ import { Progress } from '@/ui/progress';
 import { PermissionNotice } from '../../shell/permission-notice';
 import { useServices } from '../../shell/services';
 import { clockTime } from '../clock-time';
+import { enterPlaybackMode } from './playback-mode';
 
 // 16 kHz mono is what dictation reads, and is plenty for speech.
 const SPEECH = {
@@ -61,18 +62,30 @@ export function ClipRecorder({ onRecording, onClip }: ClipRecorderProps): ReactE
     if (!(await requestRecordingPermissionsAsync()).granted) return setStage('denied');
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
     await recorder.prepareToRecordAsync();
-    recorder.record();
+    try {
+      recorder.record();
+    } catch (error) {
+      // Android's recorder can't be prepared again until it is stopped.
+      await end().catch(() => {});
+      throw error;
+    }
     setStage('recording');
     onRecording(true);
   }
 
+  /** Stops the recorder, and takes its file. */
+  async function end(): Promise<Clip & { durationMs: number }> {
+    const { durationMillis: durationMs, mediaServicesDidReset } = recorder.getStatus();
+    // Only Android answers, and with no url when the file could not be finished.
+    const stopped = (await recorder.stop()) as { url?: string } | void;
+    await enterPlaybackMode();
+    const clip = recorder.uri && (await readClip(recorder.uri));
+    if (!clip || mediaServicesDidReset || (stopped && !stopped.url)) throw new Error('nothing was recorded');
+    return { ...clip, durationMs };
+  }
+
   async function stop(): Promise<void> {
-    const durationMs = recorder.getStatus().durationMillis;
-    await recorder.stop();
-    // While recording is allowed, an iPhone plays through its earpiece.
-    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
-    if (!recorder.uri) throw new Error('nothing was recorded');
-    const { bytes, format } = await readClip(recorder.uri);
+    const { bytes, format, durationMs } = await end();
     const clip = await storeMedia(files, sha256, bytes, {
       id: journal.newId(),
       kind: 'audio',

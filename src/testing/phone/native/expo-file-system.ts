@@ -1,13 +1,20 @@
 jest.mock('expo-file-system', () => {
   const fs = require('node:fs');
-  const { join } = require('node:path');
+  const { basename, join } = require('node:path');
   const { device } = require('../device');
+  function write(target, bytes) {
+    fs.writeFileSync(target, device.full ? bytes.subarray(0, 1) : bytes);
+    if (device.full) throw new Error('ENOSPC (No space left on device)');
+  }
   class Entry {
     constructor(...parts) {
       this.path = join(...parts.map((part) => part.path ?? part.replace('file://', '')));
     }
     get uri() {
       return `file://${this.path}`;
+    }
+    get name() {
+      return basename(this.path);
     }
     get exists() {
       return fs.existsSync(this.path);
@@ -17,6 +24,9 @@ jest.mock('expo-file-system', () => {
     }
   }
   class Directory extends Entry {
+    list() {
+      return fs.readdirSync(this.path).map((name) => new File(this, name));
+    }
     create({ idempotent = false } = {}) {
       fs.mkdirSync(this.path, { recursive: idempotent });
     }
@@ -32,7 +42,7 @@ jest.mock('expo-file-system', () => {
       return new Uint8Array(fs.readFileSync(this.path));
     }
     async write(bytes) {
-      fs.writeFileSync(this.path, bytes);
+      write(this.path, bytes);
     }
     async move(to) {
       fs.renameSync(this.path, to.path);
@@ -45,7 +55,7 @@ jest.mock('expo-file-system', () => {
           const bytes = new Uint8Array(length);
           return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
         },
-        writeBytes: async (bytes) => void fs.writeSync(descriptor, bytes),
+        writeBytes: async (bytes) => write(descriptor, bytes),
         close: () => fs.closeSync(descriptor),
       };
     }

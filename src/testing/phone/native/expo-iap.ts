@@ -42,13 +42,15 @@ jest.mock('expo-iap', () => {
         subscriptionOffers: [offer],
       },
     ]),
-    // The outcome comes by listener, and not from this call.
-    requestPurchase: online(
-      () =>
-        void setTimeout(() =>
-          events.emit(mockDevice.store.next.code ? 'fault' : 'purchase', mockDevice.store.next),
-        ),
-    ),
+    // The outcome comes by listener. iOS also answers with a purchase, and tells the listener of each only once.
+    requestPurchase: online(() => {
+      const { next, announced } = mockDevice.store;
+      const answered = platform() === 'ios' && next.purchaseState === 'purchased';
+      if (!(answered && announced.has(next)))
+        setTimeout(() => events.emit(next.code ? 'fault' : 'purchase', next));
+      announced.add(next);
+      return answered ? next : [];
+    }),
     finishTransaction: online(({ purchase }) => void mockDevice.store.finished.push(purchase)),
   };
 });

@@ -1,3 +1,5 @@
+import { device as mockDevice } from '../device';
+
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
+  getLocales: () => [{ languageTag: mockDevice.language ?? 'en-GB', languageCode: 'en', regionCode: 'GB' }],
 }));

@@ -14,12 +14,16 @@ jest.mock('expo', () => {
     supportsOnDeviceRecognition: () => mockDevice.onDeviceSpeech,
     getSupportedLocales: async () => ({ installedLocales: ['en-GB'] }),
     requestSpeechRecognizerPermissionsAsync: async () => ({ granted: true }),
+    requestMicrophonePermissionsAsync: async () => ({ granted: !mockDevice.denied.has('microphone') }),
     addListener: (name, listener) => (
       events.on(name, listener),
       { remove: () => events.off(name, listener) }
     ),
     start(options) {
       mockDevice.speechStarted.push(options);
+      // When iOS can't make its recognizer, no `end` follows.
+      if (mockDevice.speechFault)
+        return void events.emit('error', { error: 'not-allowed', message: mockDevice.speechFault });
       events.emit('result', { isFinal: false, results: [{ transcript: 'First' }] });
       events.emit('result', { isFinal: true, results: [{ transcript: 'First truss has set.' }] });
       events.emit('end');

@@ -2,7 +2,9 @@ import { cacheFile as mockCacheFile, device as mockDevice } from '../device';
 
 jest.mock('expo-document-picker', () => ({
   getDocumentAsync: async () => ({
-    assets: mockDevice.picked && [{ name: 'picked', uri: mockCacheFile(mockDevice.picked) }],
+    assets: mockDevice.picked && [
+      { name: 'picked', uri: mockCacheFile(mockDevice.picked, 'DocumentPicker') },
+    ],
   }),
 }));
 
@@ -21,33 +23,40 @@ jest.mock('expo-image-picker', () => {
 });
 
 jest.mock('expo-image-manipulator', () => {
-  const image = ({ width, height }) => ({
-    width,
-    height,
-    release() {},
-    saveAsync: async () => ({ width, height, uri: mockCacheFile(`JPEG ${width}x${height}`) }),
-  });
-  const context = (size) => ({ resize: context, renderAsync: async () => image(size) });
-  return {
-    SaveFormat: { JPEG: 'jpeg' },
-    ImageManipulator: {
-      manipulate: (source) => context(source.width ? source : { width: 4000, height: 3000 }),
-    },
-  };
+  function hold(members) {
+    const { held } = mockDevice.bitmaps;
+    const object = { ...members, release: () => held.delete(object) };
+    held.add(object);
+    return object;
+  }
+  function manipulate(_uri, { maxWidth: width = 4000 } = {}) {
+    const height = width * 0.75;
+    mockDevice.bitmaps.largest = Math.max(mockDevice.bitmaps.largest, width * height);
+    async function saveAsync() {
+      if (mockDevice.full && require('react-native').Platform.OS === 'ios')
+        throw Object.assign(new Error('Writing image data to the file has failed: no space'), {
+          code: 'ERR_IMAGE_WRITE_FAILED',
+        });
+      return { width, height, uri: mockCacheFile(`JPEG ${width}x${height}`) };
+    }
+    return hold({ renderAsync: async () => hold({ saveAsync }) });
+  }
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
 });
 
 jest.mock('expo-sharing', () => ({
-  shareAsync: async (uri, { mimeType }) =>
-    void mockDevice.shared.push({
-      mimeType,
-      bytes: require('node:fs').readFileSync(uri.replace('file://', '')),
-    }),
+  async shareAsync(uri, { mimeType }) {
+    // iOS adds the type's usual ending to a name that has another.
+    const ending = require('react-native').Platform.OS === 'ios' && mimeType === 'audio/mp4' ? '.mp4' : '';
+    const bytes = require('node:fs').readFileSync(uri.replace('file://', ''));
+    mockDevice.shared.push({ name: uri.split('/').pop() + ending, mimeType, bytes });
+  },
 }));
 
 // On iOS it gives a bare path.
 jest.mock('react-native-view-shot', () => ({
   captureRef: async () => mockCacheFile('PNG').replace('file://', ''),
-  releaseCapture() {},
+  releaseCapture: (path) => require('node:fs').rmSync(path),
 }));
 
 jest.mock('expo-text-extractor', () => ({ extractTextFromImage: async () => ['Six tomatoes', 'One onion'] }));

@@ -7,10 +7,14 @@ jest.mock('react-native-cloud-storage', () => {
   const nameOf = (path) => path.split('/').pop();
   return {
     CloudStorageScope: { AppData: 'app_data' },
-    CloudStorageErrorCode: { FILE_NOT_FOUND: 'ERR_FILE_NOT_FOUND', READ_ERROR: 'ERR_READ_ERROR' },
+    CloudStorageErrorCode: {
+      DIRECTORY_NOT_FOUND: 'ERR_DIRECTORY_NOT_FOUND',
+      FILE_NOT_FOUND: 'ERR_FILE_NOT_FOUND',
+      READ_ERROR: 'ERR_READ_ERROR',
+    },
     CloudStorage: {
       isCloudAvailable: async () => cloud().available,
-      exists: async () => cloud().folder,
+      exists: async () => (cloud().container ? cloud().folder : fail('ERR_DIRECTORY_NOT_FOUND')),
       mkdir: async () => void (cloud().folder = true),
       readdir: async () =>
         cloud().folder
