@@ -1,10 +1,10 @@
-import { requireOptionalNativeModule } from 'expo';
 import type { ProductSubscription, Purchase, PurchaseIOS } from 'expo-iap';
 import { Platform } from 'react-native';
 
 import type { Billing, Offer, OnSubscribed, PurchaseOutcome } from '@/core/domain/billing';
 import { addDays, dateAt, type IsoDate } from '@/core/domain/dates';
 
+import { hasNativeModule } from './native-module';
 import { owner } from './owner';
 
 /** Google Play tells a device no expiry, so a listed subscription is trusted for this long, and then asked about again. */
@@ -39,7 +39,7 @@ function offerOf(product: ProductSubscription): Offer {
 /** Null where there is no store: its module is missing, or the owner has set no product. */
 export async function openBilling(onSubscribed: OnSubscribed): Promise<Billing | null> {
   const sku = owner.productId;
-  if (!sku || !requireOptionalNativeModule('ExpoIap')) return null;
+  if (!sku || !hasNativeModule('ExpoIap')) return null;
   const iap = await import('expo-iap');
   let buying: { resolve(outcome: PurchaseOutcome): void; reject(error: unknown): void } | null = null;
 
@@ -52,6 +52,9 @@ export async function openBilling(onSubscribed: OnSubscribed): Promise<Billing |
       await iap.finishTransaction({ purchase, isConsumable: false }).catch(() => {});
     return until !== null && until >= dateAt(Date.now());
   }
+
+  const deliverAll = async (purchases: Purchase[]): Promise<boolean> =>
+    (await Promise.all(purchases.map(deliver))).some(Boolean);
 
   function onError(error: { code?: string; message: string }): void {
     if (error.code === iap.ErrorCode.UserCancelled) buying?.resolve('cancelled');
@@ -66,7 +69,11 @@ export async function openBilling(onSubscribed: OnSubscribed): Promise<Billing |
     iap.purchaseUpdatedListener(
       (purchase) =>
         void deliver(purchase).then(
-          (active) => buying?.resolve(active ? 'purchased' : 'pending'),
+          (active) => {
+            // iOS also replays old transactions here, and one that has ended is no answer.
+            if (active) buying?.resolve('purchased');
+            else if (purchase.purchaseState !== 'purchased') buying?.resolve('pending');
+          },
           (error: unknown) => buying?.reject(error),
         ),
     ),
@@ -85,8 +92,7 @@ export async function openBilling(onSubscribed: OnSubscribed): Promise<Billing |
     await iap.initConnection();
     if (restore) await iap.restorePurchases();
     // Expired ones too, because a subscription in its grace period is past its expiry.
-    const purchases = await iap.getAvailablePurchases({ onlyIncludeActiveItemsIOS: false });
-    return (await Promise.all(purchases.map(deliver))).some(Boolean);
+    return deliverAll(await iap.getAvailablePurchases({ onlyIncludeActiveItemsIOS: false }));
   }
 
   return {
@@ -103,6 +109,15 @@ export async function openBilling(onSubscribed: OnSubscribed): Promise<Billing |
               apple: { sku },
               google: { skus: [sku], subscriptionOffers: offerToken ? [{ sku, offerToken }] : [] },
             },
+          })
+          .then(async (reply) => {
+            // iOS answers here too, and only here when the listener has met the transaction before.
+            const purchases = [reply ?? []]
+              .flat()
+              .filter(({ purchaseState }) => purchaseState === 'purchased');
+            if (Platform.OS !== 'ios' || purchases.length === 0) return;
+            if (await deliverAll(purchases)) resolve('purchased');
+            else reject(new Error('the store sent a subscription that has ended. Try again'));
           })
           .catch(onError);
       }).finally(() => (buying = null));
