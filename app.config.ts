@@ -58,9 +58,9 @@ const config: ExpoConfig = {
     package: bundleId,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PAPER.light },
     // The template and the libraries ask for these. The system's pickers need none of them.
+    // WRITE_EXTERNAL_STORAGE stays, since the camera is refused without it on Android 9 and earlier.
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',

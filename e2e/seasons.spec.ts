@@ -171,8 +171,12 @@ test(
     await tap(page, 'Not now');
     await tap(page, /^A1, /);
     await expect(field(page, 'Total weight: 900 g')).toBeVisible();
-    await tap(page, 'Back');
-    await tap(page, 'Settings');
+    await tap(page, /900 g, 3 fruit$/);
+    await expect(field(page, 'Total weight in grams')).toHaveValue('900');
+    await expect(field(page, 'Total weight in grams')).not.toBeEditable();
+    await tap(page, 'Subscribe to make changes');
+    await expect(text(page, 'Your free year has ended')).toBeVisible();
+    await page.goto('/settings');
     await tap(page, 'Export spreadsheets');
     expect(Object.keys(unzipSync((await takeDownload(page, 'Export and share')).buffer))).toHaveLength(6);
   },

@@ -56,6 +56,7 @@ test('the phones ask only for what the app uses, and track nothing', () => {
     'MODIFY_AUDIO_SETTINGS',
     'RECORD_AUDIO',
     'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
 });
 

@@ -13,9 +13,9 @@ export interface AppServer {
 }
 
 /** Runs the real server, with the production web build, on a free port. */
-export async function startAppServer(env: Record<string, string> = {}): Promise<AppServer> {
+export async function startAppServer(env: Record<string, string> = {}, build = 'dist'): Promise<AppServer> {
   const dataDir = mkdtempSync(join(tmpdir(), 'tomato-server-'));
-  const child = spawn(process.execPath, ['dist/server.cjs'], {
+  const child = spawn(process.execPath, [join(build, 'server.cjs')], {
     env: { ...process.env, PORT: '0', HOST: '127.0.0.1', DATA_DIR: dataDir, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

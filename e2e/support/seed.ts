@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -30,7 +30,14 @@ export async function installDatabase(page: Page, bytes: Buffer): Promise<void> 
   await page.goto('/');
   await page.getByRole('heading').first().waitFor();
   await page.goto('/icon-192.png');
-  await page.evaluate(async (base64) => {
+  // Handed over as a file, since a large garden is too much for one message to the browser.
+  const folder = mkdtempSync(join(tmpdir(), 'tomato-journal-'));
+  writeFileSync(join(folder, 'journal.db'), bytes);
+  await page.evaluate(
+    () => void document.body.append(Object.assign(document.createElement('input'), { type: 'file' })),
+  );
+  await page.locator('input').setInputFiles(join(folder, 'journal.db'));
+  await page.evaluate(async () => {
     const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
     for await (const handle of pool.values()) {
       if (handle.kind !== 'file') continue;
@@ -40,13 +47,12 @@ export async function installDatabase(page: Page, bytes: Buffer): Promise<void> 
       let writer = null;
       while (!(writer = await handle.createWritable().catch(() => null)))
         await new Promise((resolve) => setTimeout(resolve, 50));
-      await writer.write(
-        new Blob([header, Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))]),
-      );
+      await writer.write(new Blob([header, document.querySelector('input')!.files![0]!]));
       return writer.close();
     }
     throw new Error('The app made no database');
-  }, bytes.toString('base64'));
+  });
+  rmSync(folder, { recursive: true });
 }
 
 /** Opens the app, at the Garden, on a journal that `fill` has filled. Returns what `fill` returns. */

@@ -16,6 +16,8 @@ export interface FieldProps<Value> {
   focusRequest?: number;
   /** Called on Enter. */
   onSubmit?: () => void;
+  /** Keeps a box from being typed in. */
+  readOnly?: boolean;
 }
 
 export const useInputStyles = themedStyles((colors) => ({

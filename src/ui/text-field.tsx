@@ -5,7 +5,8 @@ import { Field, type FieldProps, useInputStyles } from './field';
 import { typeStyles } from './text';
 import { useColors } from './theme';
 
-export interface TextFieldProps extends FieldProps<string>, Omit<TextInputProps, 'value' | 'onChange'> {
+export interface TextFieldProps
+  extends FieldProps<string>, Omit<TextInputProps, 'value' | 'onChange' | 'readOnly'> {
   /** Big digits, for figures typed out of doors. */
   large?: boolean;
 }

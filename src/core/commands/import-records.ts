@@ -3,6 +3,7 @@ import { foldName } from '../domain/names';
 import { once } from '../import/cells';
 import { compareWithEarlier } from '../import/earlier-imports';
 import { placeInSeasons } from '../import/place-seasons';
+import { idStem } from '../import/record-ids';
 import { seasonPlants, type VarietyOf } from '../import/season-plants';
 import { type Records, type SeedRecord, UNNAMED_VARIETY } from '../import/types';
 import { seasons } from '../queries/seasons';
@@ -34,9 +35,14 @@ async function importSeeds(
   tx: Transaction,
   seeds: readonly SeedRecord[],
   varietyOf: VarietyOf,
+  stem: string,
 ): Promise<number> {
-  const lots = seeds.map((lot) => ({ ...lot, varietyId: varietyOf(lot.variety).id }));
-  const keyOf = (lot: Omit<(typeof lots)[number], 'row' | 'variety'>): string =>
+  const lots = seeds.map((lot, index) => ({
+    ...lot,
+    id: `${stem}-s${index}`,
+    varietyId: varietyOf(lot.variety).id,
+  }));
+  const keyOf = (lot: Omit<(typeof lots)[number], 'id' | 'row' | 'variety'>): string =>
     JSON.stringify([lot.varietyId, lot.source, lot.vendor, lot.yearPacked, lot.acquiredDate]);
   const unclaimed = groupBy(await tx.db.selectFrom('seedLot').selectAll().execute(), keyOf);
   return (
@@ -59,6 +65,7 @@ export const importRecords = defineCommand({
     }: ImportChoices & { records: Records; onProgress?: (done: number, total: number) => void },
   ): Promise<Imported> {
     const { fresh, differing } = await compareWithEarlier(tx.db, records.harvests);
+    const stem = await idStem(tx, records);
     const replacing = choices.differing === 'add' ? [] : differing;
     const adding = choices.differing === 'add' ? [...fresh, ...differing] : fresh;
 
@@ -84,11 +91,11 @@ export const importRecords = defineCommand({
       harvests: 0,
       replaced: replacing.length,
       plants: 0,
-      seedLots: await importSeeds(tx, records.seeds, varietyOf),
+      seedLots: await importSeeds(tx, records.seeds, varietyOf, stem),
       seasonId: null,
     };
 
-    for (const target of new Set(targets.values())) {
+    for (const [nth, target] of [...new Set(targets.values())].entries()) {
       const [plantings, harvests] = [plantingsIn.get(target) ?? [], harvestsIn.get(target) ?? []];
       imported.seasonId = target.id ?? imported.seasonId;
       if (plantings.length + harvests.length === 0) continue;
@@ -98,17 +105,20 @@ export const importRecords = defineCommand({
         ...plantings,
         ...harvests.map(({ record }) => record).filter(({ label }) => label),
       ].map(({ region }) => region);
-      const plants = await seasonPlants(tx, imported.seasonId, regionNames, varietyOf);
+      const plants = await seasonPlants(tx, imported.seasonId, regionNames, varietyOf, `${stem}-p${nth}`);
       for (const planting of plantings) plants.plant(planting);
       // Labelled rows first, since the plants that they add decide where the others go.
       for (const { record } of harvests) if (record.label) plants.plantFor(record);
-      const rows = harvests.map(({ record, importKey }) => ({
+      const rows = harvests.map(({ record, importKey, place }) => ({
         ...record,
+        id: `${stem}-h${place}`,
         importKey,
         plantId: plants.plantFor(record),
       }));
       imported.plants += await plants.save();
-      for (const part of chunks(rows, ROWS_PER_STATEMENT)) {
+      // A plant's harvests go in together, so that its sums are made once.
+      const byPlant = [...groupBy(rows, ({ plantId }) => plantId).values()].flat();
+      for (const part of chunks(byPlant, ROWS_PER_STATEMENT)) {
         onProgress?.(imported.harvests, adding.length);
         imported.harvests += (await tx.createMany('harvest', part)).length;
       }

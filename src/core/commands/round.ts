@@ -1,4 +1,5 @@
-import type { HarvestInput } from '../domain/harvest';
+import { heaviestOf, type HarvestInput } from '../domain/harvest';
+import { storedGrams } from '../domain/weight';
 import { totals } from '../queries/figures';
 import { harvestById } from '../queries/harvests';
 import { type Round, ROUND_SETTING } from '../queries/round';
@@ -17,9 +18,9 @@ export const pickPlant = defineCommand({
     { round, figures }: { round: Round; figures: Omit<HarvestInput, 'date'> },
   ): Promise<{ round: Round; record: number | null }> {
     const plantId = round.plantIds[round.at]!;
-    const heaviest = async (): Promise<number | null> =>
-      (await totals(tx.db, { seasonId: round.seasonId })).heaviestFruitG;
-    const before = await heaviest();
+    const heaviest = heaviestOf(figures);
+    const best =
+      heaviest === null ? null : (await totals(tx.db, { seasonId: round.seasonId })).heaviestFruitG;
     const earlierId = round.harvestIds[plantId];
     const earlier = earlierId ? await harvestById(tx.db, earlierId) : null;
     if (earlier) await editHarvest.run(tx, { id: earlier.id, ...figures });
@@ -32,7 +33,9 @@ export const pickPlant = defineCommand({
       typed: null,
     };
     await writeSetting(tx.db, ROUND_SETTING, next);
-    const after = await heaviest();
-    return { round: next, record: before !== null && after !== null && after > before ? after : null };
+    return {
+      round: next,
+      record: best !== null && heaviest !== null && storedGrams(heaviest) > best ? heaviest : null,
+    };
   },
 });

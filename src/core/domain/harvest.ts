@@ -58,6 +58,15 @@ export interface HarvestFacts {
 
 export type HarvestInput = Pick<HarvestFacts, 'date' | 'fruitCount' | 'totalWeightG'> & Partial<HarvestFacts>;
 
+/** A lone fruit is its harvest's heaviest. */
+export function heaviestOf({
+  fruitCount: count,
+  totalWeightG,
+  heaviestFruitG,
+}: Omit<HarvestInput, 'date'>): number | null {
+  return heaviestFruitG ?? (count === 1 ? totalWeightG : null);
+}
+
 /** Makes the check that a harvest passes before it is stored. The check throws `Refused`. */
 export function harvestCheck(mayLack: MayLack = {}): (input: HarvestInput) => HarvestFacts {
   const schema = harvestSchema(mayLack);
@@ -68,11 +77,11 @@ export function harvestCheck(mayLack: MayLack = {}): (input: HarvestInput) => Ha
     if (heaviest !== null && total !== null && heaviest > total) {
       refuse('Heaviest fruit can’t weigh more than the whole harvest', 'heaviestFruitG');
     }
-    return { ...harvest, heaviestFruitG: heaviest ?? (count === 1 ? total : null) };
+    return { ...harvest, heaviestFruitG: heaviestOf(harvest) };
   };
 }
 
-/** A lone fruit is the heaviest by default, so that figure follows the others when they are edited. */
+/** A lone fruit's weight was not typed, so it follows the other figures when they are edited. */
 export function typedHeaviest(harvest: HarvestFacts): number | null {
   return harvest.fruitCount === 1 && harvest.heaviestFruitG === harvest.totalWeightG
     ? null

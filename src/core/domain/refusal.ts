@@ -52,7 +52,7 @@ export function refusalOf(error: unknown): Refusal {
   const cause = messageOf(error);
   return {
     kind: 'storage',
-    message: /\bfull\b|quota|ENOSPC|no space/i.test(cause)
+    message: /\bfull\b|quota|ENOSPC|(no|out of|enough) space/i.test(cause)
       ? 'This device’s storage is full, so nothing was saved. Free some space and try again.'
       : `Nothing was saved, because the journal could not be written to (${cause}). Try again.`,
   };

@@ -10,10 +10,17 @@ export interface Earlier {
   heaviestFruitG: number | null;
 }
 
+interface Keyed {
+  record: HarvestRecord;
+  importKey: string;
+  /** Its place among the file's harvests. */
+  place: number;
+}
+
 export interface Compared {
-  fresh: { record: HarvestRecord; importKey: string }[];
+  fresh: Keyed[];
   /** `importKey` is the one to use if it is added beside the earlier harvest. */
-  differing: { record: HarvestRecord; importKey: string; earlier: Earlier }[];
+  differing: (Keyed & { earlier: Earlier })[];
   unchanged: number;
 }
 
@@ -45,15 +52,15 @@ export async function compareWithEarlier(db: Db, records: readonly HarvestRecord
   const places = new Map<string, number>();
   const claimed = new Set<Earlier>();
   const compared: Compared = { fresh: [], differing: [], unchanged: 0 };
-  for (const record of records) {
+  for (const [place, record] of records.entries()) {
     const day = `${fold(record.variety)}\n${fold(record.label)}\n${record.date}`;
     places.set(day, (places.get(day) ?? 0) + 1);
     const importKey = `${day}\n${places.get(day)}`;
     const addedKey = `${importKey}\n${record.fruitCount} ${record.totalWeightG}`;
     const earlier = earlierOf.get(addedKey) ?? earlierOf.get(importKey);
-    if (!earlier || claimed.has(earlier)) compared.fresh.push({ record, importKey });
+    if (!earlier || claimed.has(earlier)) compared.fresh.push({ record, importKey, place });
     else if (agrees(record, earlier)) compared.unchanged++;
-    else compared.differing.push({ record, importKey: addedKey, earlier });
+    else compared.differing.push({ record, importKey: addedKey, place, earlier });
     if (earlier) claimed.add(earlier);
   }
   return compared;

@@ -6,6 +6,7 @@ import { foldName } from '../domain/names';
 import { regions, UNASSIGNED } from '../queries/garden';
 import type { NewRecord, Transaction } from '../store/transaction';
 import { once } from './cells';
+import { digest } from './record-ids';
 import type { HarvestRecord, PlantingRecord } from './types';
 
 export type VarietyOf = (name: string) => { id: string; name: string };
@@ -56,6 +57,7 @@ export async function seasonPlants(
   seasonId: string,
   regionNames: readonly string[],
   varietyOf: VarietyOf,
+  idStem: string,
 ): Promise<SeasonPlants> {
   const regionIdOf = await ensureRegions(tx, seasonId, regionNames);
   const stored = await tx.db
@@ -79,8 +81,10 @@ export async function seasonPlants(
   const added: Plant[] = [];
   const completed: (Partial<Plant> & { id: string })[] = [];
 
-  function add(fields: Omit<Plant, 'id' | 'seasonId'>): Plant {
-    const plant = { ...fields, id: tx.newId(), seasonId };
+  function add(variety: string, fields: Omit<Plant, 'id' | 'seasonId' | 'varietyId'>): Plant {
+    const { id: varietyId, name } = varietyOf(variety);
+    const id = `${idStem}-${digest([fold(name), fields.label, Boolean(fields.pooled)])}`;
+    const plant = { ...fields, id, seasonId, varietyId };
     added.push(plant);
     labelled.set(fold(plant.label), [...(labelled.get(fold(plant.label)) ?? []), plant]);
     if (plant.pooled) pools.set(plant.varietyId, plant);
@@ -111,18 +115,18 @@ export async function seasonPlants(
           ? 0
           : (unclaimed.get(`${varietyId} ${transplantDate}`)?.splice(0, count).length ?? 0);
       for (let made = already; made < count; made++)
-        add({ ...facts, varietyId, label: label && count === 1 ? label : nextLabel(`${label || name} `) });
+        add(variety, { ...facts, label: label && count === 1 ? label : nextLabel(`${label || name} `) });
     },
     plantFor({ variety, label, region }) {
       const known = label ? withLabel(label, variety) : undefined;
       if (known) return known.id;
       const { id: varietyId, name } = varietyOf(variety);
-      if (label) return add({ varietyId, label, regionId: regionIdOf(region) }).id;
+      if (label) return add(variety, { label, regionId: regionIdOf(region) }).id;
       const own = real.get(varietyId) ?? [];
       return (
         own.length === 1
           ? own[0]!
-          : (pools.get(varietyId) ?? add({ varietyId, label: `${name} (all plants)`, pooled: true }))
+          : (pools.get(varietyId) ?? add(variety, { label: `${name} (all plants)`, pooled: true }))
       ).id;
     },
     async save() {

@@ -26,15 +26,13 @@ export const TIMEOUT_MS = 20_000;
 /** The app's own backend: each transfer asks it for a signed address, and then uses that. */
 export function signedUrlStore(backend: string, token: string): MediaStore {
   async function call(url: string, init: RequestInit): Promise<Uint8Array<ArrayBuffer>> {
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
-    try {
-      const response = await fetch(url, { ...init, credentials: 'omit', signal: timeout.signal });
-      if (!response.ok) throw new StoreError(response.status);
-      return new Uint8Array(await response.arrayBuffer());
-    } finally {
-      clearTimeout(timer);
-    }
+    const response = await fetch(url, {
+      ...init,
+      credentials: 'omit',
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    });
+    if (!response.ok) throw new StoreError(response.status);
+    return new Uint8Array(await response.arrayBuffer());
   }
   const authorization = `Bearer ${token}`;
 

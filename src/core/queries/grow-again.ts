@@ -27,7 +27,8 @@ async function pickingWindows(
 }
 
 /** Each variety grown in a season, or ever, with the figures for deciding on it. In order of name. */
-export async function contenders(db: Db, seasonId?: string): Promise<Contender[]> {
+export async function contenders(db: Db, inSeason: string | null): Promise<Contender[]> {
+  const seasonId = inSeason ?? undefined;
   const byVariety = <Item extends { varietyId: string }>(items: Item[]): Map<string, Item[]> =>
     groupBy(items, (item) => item.varietyId);
   const overall = byVariety(await performanceBy(db, ['varietyId'], { seasonId }));

@@ -44,7 +44,7 @@ export async function newPlantDefaults(
   const last = plants[0];
   const region = last ? places.find(({ id }) => id === last.regionId) : places[0];
   return {
-    label: nextLabel(plants.map((plant) => plant.label)),
+    label: last ? nextLabel(plants.map((plant) => plant.label)) : 'A1',
     regionId: region?.id ?? null,
     transplantDate: last?.transplantDate ?? null,
   };

@@ -25,7 +25,7 @@ export async function apply(
     await storeRows(db, part, arrival.now, arrival.queue);
     await refreshReadModel(
       db,
-      part.map((row) => ({ ...row, hidden: row.deleted })),
+      part.map((row) => ({ ...row, hidden: row.deleted, isNew: !previous.has(keyOf(row)) })),
     );
   }
   const replaced = rows.flatMap((row) => previous.get(keyOf(row)) ?? []);

@@ -73,7 +73,9 @@ export async function replaceRows(
   if (rows.length === 0) return;
   const names = sql.join(columns.map((column) => sql.id(column)));
   const values = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
-  await sql`insert or replace into ${sql.id(table)} (${names}) select ${values} from json_each(${JSON.stringify(rows)})`.execute(
+  // The offset stops SQLite from flattening the subquery, which would write each row's JSON out again for every column.
+  await sql`insert or replace into ${sql.id(table)} (${names})
+    select ${values} from (select value from json_each(${JSON.stringify(rows)}) limit -1 offset 0)`.execute(
     db,
   );
 }

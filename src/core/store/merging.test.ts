@@ -3,12 +3,14 @@ import { addTestPhoto } from '../../testing/node-media';
 import { exchange, rowsOf, testJournal } from '../../testing/test-journal';
 import { logHarvest } from '../commands/harvests';
 import { setHighlight } from '../commands/highlights';
+import { importRecords } from '../commands/import-records';
 import { captionPhoto } from '../commands/media';
 import { deletePlant, editPlant } from '../commands/plants';
 import { restoreRecord } from '../commands/restore';
 import { recordUpload } from '../commands/uploads';
 import { editVariety } from '../commands/varieties';
 import { movePlant } from '../commands/walk-order';
+import { readSheet } from '../import/read-sheet';
 import { entitlement } from '../queries/entitlement';
 import { performanceBy, totals } from '../queries/figures';
 import { garden } from '../queries/garden';
@@ -157,4 +159,41 @@ test('fields and tables from a newer release are kept through an edit, and passe
       expect.objectContaining({ payload: { ...plant.payload, label: 'Z9', grafted: true } }),
     ]),
   );
+});
+
+describe('one spreadsheet', () => {
+  const SHEETS = [
+    'Variety,Transplanted,Plants\nRoma,2025-05-01,2\nSungold,2025-05-01,1',
+    'Date,Variety,Grams\n2025-07-20,Roma,500\n2025-07-20,Roma,500\n2025-07-21,Sungold,80',
+    'Variety,Year packed,Seeds\nRoma,2024,20',
+  ];
+  async function importAll(journal) {
+    for (const grid of SHEETS.map((text) => text.split('\n').map((line) => line.split(','))))
+      await journal.must(importRecords, { records: (await readSheet({ name: 'Garden', grid }, {})).records });
+  }
+
+  test('imported on two devices before they sync counts once', async () => {
+    const [here, there] = [await testJournal(), await testJournal({ now: Date.UTC(2026, 7, 2) })];
+    await importAll(here);
+    await importAll(there);
+    await exchange(here, there);
+    expect(await totals(here.db, {})).toMatchObject({ plants: 3, harvests: 3, grams: 1080 });
+    expect(await here.db.selectFrom('seedLot').select('quantity').execute()).toEqual([{ quantity: 20 }]);
+  });
+
+  test('imported again leaves a plant that has been edited since as it is', async () => {
+    const journal = await testJournal();
+    await importAll(journal);
+    const { id } = await journal.db
+      .selectFrom('plant')
+      .select('id')
+      .where('label', '=', 'Sungold 1')
+      .executeTakeFirstOrThrow();
+    await journal.must(editPlant, { id, label: 'By the gate', transplantDate: '2025-05-09' });
+    await importAll(journal);
+    expect(await plantDetail(journal.db, id)).toMatchObject({
+      label: 'By the gate',
+      transplantDate: '2025-05-09',
+    });
+  });
 });

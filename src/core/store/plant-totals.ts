@@ -36,8 +36,13 @@ const SUMS: Record<keyof PlantTotal, string> = {
 
 export const PLANT_TOTAL_TABLE = `create table plantTotal (${Object.keys(SUMS).join(', ')}, primary key (plantId)) without rowid`;
 
-export async function refreshPlantTotals(db: Db, plantIds: ReadonlySet<string>): Promise<void> {
-  await db.deleteFrom('plantTotal').where('plantId', 'in', listOf(plantIds)).execute();
-  await sql`insert into plantTotal select ${sql.raw(Object.values(SUMS).join(', '))}
-    from harvest where plantId in ${listOf(plantIds)} group by plantId`.execute(db);
+/** Sums again for the plants that have lost a harvest, which may have been their last, and those that have gained one. */
+export async function refreshPlantTotals(
+  db: Db,
+  lost: readonly string[],
+  gained: readonly string[],
+): Promise<void> {
+  if (lost.length > 0) await db.deleteFrom('plantTotal').where('plantId', 'in', listOf(lost)).execute();
+  await sql`insert or replace into plantTotal select ${sql.raw(Object.values(SUMS).join(', '))}
+    from harvest where plantId in ${listOf(new Set([...lost, ...gained]))} group by plantId`.execute(db);
 }

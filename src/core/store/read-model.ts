@@ -12,6 +12,13 @@ import { type Aliases, canonicalIn, loadAliases, mergeTwins, type Reading } from
 /** The fields that can name a record which has twins. */
 const ALIASED_FIELDS = ['seasonId', 'varietyId', 'regionId', 'ownerId'];
 
+/** A new row has no earlier version to clear away. */
+type Changed = StoredRow & { isNew?: boolean };
+
+function namesTwins(table: AnyTable): boolean {
+  return table.fieldNames.some((field) => ALIASED_FIELDS.includes(field));
+}
+
 export function columnsOf(table: AnyTable): string[] {
   return ['id', 'updatedAt', ...table.fieldNames, ...Object.keys(table.derived ?? {})];
 }
@@ -58,19 +65,21 @@ async function refreshRows(
   db: Db,
   name: string,
   table: AnyTable,
-  rows: StoredRow[],
+  rows: readonly Changed[],
   aliases: Aliases,
 ): Promise<void> {
   const readings = read(table, rows);
-  const removal = sql`delete from ${sql.id(name)} where id in ${listOf(rows.map((row) => row.id))}`;
-  if (name !== 'harvest') {
-    await removal.execute(db);
-    return show(db, name, table, readings, aliases);
-  }
-  const removed = await sql<Payload>`${removal} returning plantId`.execute(db);
+  const old = rows.filter((row) => !row.isNew).map((row) => row.id);
+  const removal = sql<Payload>`delete from ${sql.id(name)} where id in ${listOf(old)}
+    ${sql.raw(name === 'harvest' ? 'returning plantId' : '')}`;
+  const removed = old.length > 0 ? (await removal.execute(db)).rows : [];
   await show(db, name, table, readings, aliases);
-  const harvests = [...removed.rows, ...readings.map(({ fields }) => fields)];
-  await refreshPlantTotals(db, new Set(harvests.map(({ plantId }) => String(plantId))));
+  if (name !== 'harvest') return;
+  await refreshPlantTotals(
+    db,
+    removed.map(({ plantId }) => String(plantId)),
+    readings.map(({ fields }) => String(fields.plantId)),
+  );
 }
 
 /** Twins can only be found by looking at the whole table. Those tables are small. */
@@ -85,16 +94,19 @@ async function refreshTwinned(db: Db, name: string, table: AnyTable, aliases: Al
 }
 
 /** Brings the tables that queries read into line with rows that have just been stored. */
-export async function refreshReadModel(db: Db, changed: Iterable<StoredRow>): Promise<void> {
+export async function refreshReadModel(db: Db, changed: Iterable<Changed>): Promise<void> {
   const changedIn = groupBy(changed, (row) => row.table);
-  const before = await loadAliases(db);
+  const meetsTwins = [...tables].some(
+    ([name, table]) => changedIn.has(name) && (table.twinKey || namesTwins(table)),
+  );
+  const before: Aliases = meetsTwins ? await loadAliases(db) : new Map();
   const aliases = new Map(before);
   const regrouped = (): boolean =>
     aliases.size !== before.size || [...aliases].some(([id, to]) => before.get(id) !== to);
 
   for (const [name, table] of tables) {
     const rows = changedIn.get(name);
-    const repoint = table.fieldNames.some((field) => ALIASED_FIELDS.includes(field)) && regrouped();
+    const repoint = namesTwins(table) && regrouped();
     if (table.twinKey && (rows || repoint)) await refreshTwinned(db, name, table, aliases);
     else if (repoint)
       for await (const page of allRows(db, name)) await refreshRows(db, name, table, page, aliases);

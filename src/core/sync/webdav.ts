@@ -35,8 +35,6 @@ export function webDavFolder({ url, user, password }: WebDavLogin, unreachable: 
     body?: string,
     headers?: Record<string, string>,
   ): Promise<{ status: number; text: string }> {
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
     try {
       const response = await fetch(base + name, {
         method,
@@ -44,13 +42,11 @@ export function webDavFolder({ url, user, password }: WebDavLogin, unreachable: 
         headers: { authorization, ...headers },
         credentials: 'omit',
         redirect: 'error',
-        signal: timeout.signal,
+        signal: AbortSignal.timeout(TIMEOUT_MS),
       });
       return { status: response.status, text: await response.text() };
     } catch {
       return refuse(unreachable, 'url');
-    } finally {
-      clearTimeout(timer);
     }
   }
 

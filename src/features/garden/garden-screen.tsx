@@ -11,6 +11,7 @@ import { type ReactElement, useState } from 'react';
 
 import { countOf } from '@/core/domain/numbers';
 import { garden } from '@/core/queries/garden';
+import { plantStory } from '@/core/queries/plant-story';
 import type { Season } from '@/core/queries/seasons';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -27,7 +28,7 @@ import { SeasonSwitcher } from '../shell/season-switcher';
 import { withSeason } from '../shell/with-season';
 import { TabScreen } from '../shell/tab-screen';
 import { useEdit } from '../shell/use-edit';
-import { useLive } from '../shell/use-live';
+import { useLive, useReadAhead } from '../shell/use-live';
 import { FreeYearNotice } from '../subscription/free-year-notice';
 import { type GardenItem, gardenItems } from './garden-items';
 import { PlantRow } from './plant-row';
@@ -50,6 +51,8 @@ function Garden({ season }: { season: Season }): ReactElement {
   const [showArchived, setShowArchived] = useState(false);
   const items = gardenItems(regions ?? [], search, showArchived);
   const plants = regions?.flatMap((region) => region.plants) ?? [];
+  // Reading one plant's page readies the statements for any other's.
+  useReadAhead(plantStory, plants[0]?.id ?? '', 1);
   const archived = plants.filter((plant) => plant.status === 'archived').length;
   const growing = plants.some((plant) => plant.status === 'growing' && !plant.pooled);
   const archivedLabel = `${showArchived ? 'Hide' : 'Show'} ${countOf(archived, 'archived plant')}`;

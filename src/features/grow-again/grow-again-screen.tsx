@@ -87,7 +87,7 @@ function ShoppingFooter(): ReactElement {
 export function GrowAgainScreen(): ReactElement {
   const [seasonId, setSeasonId] = useState(useLocalSearchParams<{ seasonId?: string }>().seasonId);
   const [type, setType] = useState<Contender['fruitType']>(null);
-  const all = useLive(contenders, seasonId);
+  const all = useLive(contenders, seasonId ?? null);
   const seasonOptions = useSeasons().map(({ id, name }) => ({ value: id, label: name }));
   const figures = useFigures();
   const [sorted, sortControl] = useSorted(

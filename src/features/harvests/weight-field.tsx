@@ -36,6 +36,7 @@ export function WeightField({
   hint,
   focusRequest,
   onSubmit,
+  readOnly,
 }: FieldProps<WeightEntry>): ReactElement {
   const unit = useWeightUnit();
   return (
@@ -52,6 +53,7 @@ export function WeightField({
             error={error}
             focusRequest={index === 0 ? focusRequest : 0}
             onSubmit={onSubmit}
+            readOnly={readOnly}
             style={styles.box}
           />,
           <Text key={symbol} aria-hidden tone="muted" style={styles.symbol}>

@@ -72,6 +72,12 @@ export function Understanding({ reading, answers, onAnswer }: UnderstandingProps
         ))}
     </Row>
   );
+  function setRole(index: number, role: Role): void {
+    const roles = { ...answers.columns, [index]: role };
+    // A wide sheet's figures have no role. Naming one column its weight would read it as one row for each record.
+    if (shape !== 'rows' && role === 'weight') delete roles[index];
+    onAnswer({ columns: roles });
+  }
   const left = groups.filter(({ taken }) => !taken).length;
 
   return (
@@ -157,7 +163,7 @@ export function Understanding({ reading, answers, onAnswer }: UnderstandingProps
                         label={name}
                         options={ROLE_OPTIONS}
                         value={shown}
-                        onChange={(chosen) => onAnswer({ columns: { ...answers.columns, [index]: chosen } })}
+                        onChange={(chosen) => setRole(index, chosen)}
                       />
                     }
                   />

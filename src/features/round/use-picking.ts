@@ -14,6 +14,7 @@ import { confirm } from '@/ui/confirm';
 import { useWeigh, useWeightUnit } from '../shell/preferences';
 import { useJournal } from '../shell/services';
 import { confirmDiscard } from '../shell/use-form';
+import { useReadAhead } from '../shell/use-live';
 import type { Line } from './figure-lines';
 import { ERASE } from './keypad';
 import { figuresOf, NOTHING_TYPED, typedOf, withoutLastKey } from './typed-figures';
@@ -47,6 +48,7 @@ export function usePicking({ round, plant, harvest, onChange, onSaved }: Picking
   const weigh = useWeigh();
   const [cursor, setCursor] = useState({ at: round.at, line: 'fruitCount' as Line, request: 1 });
   const [error, setError] = useState<Picking['error']>(null);
+  const readUsual = useReadAhead(totals, { varietyId: plant.varietyId });
   const saving = useRef(false);
   const typed = round.typed ?? (harvest ? typedOf(harvest, unit) : NOTHING_TYPED);
   const active = cursor.line;
@@ -73,10 +75,7 @@ export function usePicking({ round, plant, harvest, onChange, onSaved }: Picking
   const press = useCallback((key: string) => latestPress.current(key), []);
 
   async function passesSecondLook(): Promise<boolean> {
-    const odd = oddFruitWeight(
-      figuresOf(typed, unit),
-      await totals(journal.db, { varietyId: plant.varietyId }),
-    );
+    const odd = oddFruitWeight(figuresOf(typed, unit), await readUsual());
     if (!odd) return true;
     const usually =
       odd.usualG === null ? '' : ` Your ${plant.varietyName} is usually about ${weigh(odd.usualG)}.`;

@@ -19,10 +19,14 @@ import { VarietyRows } from './variety-rows';
 
 const MOST_COMPARED = 3;
 
+export function firstCompared(seasons: readonly { id: string }[]): string[] {
+  return seasons.slice(0, 2).map(({ id }) => id);
+}
+
 export function CompareScreen(): ReactElement {
   const all = useSeasons();
   const [picked, setPicked] = useState<string[]>();
-  const ids = picked ?? all.slice(0, 2).map(({ id }) => id);
+  const ids = picked ?? firstCompared(all);
   const compared = useLive(comparedSeasons, ids) ?? [];
   const weigh = useWeigh();
   const toggle = (id: string): void =>

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { countOf } from '@/core/domain/numbers';
-import { seasonsWithTotals } from '@/core/queries/season-figures';
+import { comparedSeasons, seasonsWithTotals } from '@/core/queries/season-figures';
 import { Button } from '@/ui/button';
 import { WeightBars } from '@/ui/charts/weight-bars';
 import { Column, Columns, Row } from '@/ui/layout';
@@ -13,10 +13,12 @@ import { ListRow } from '@/ui/list-row';
 import { useWeigh, useWeightUnit } from '../shell/preferences';
 import { TabScreen } from '../shell/tab-screen';
 import { useEdit } from '../shell/use-edit';
-import { useLive } from '../shell/use-live';
+import { useLive, useReadAhead } from '../shell/use-live';
+import { firstCompared } from './compare-screen';
 
 export function SeasonsScreen(): ReactElement {
   const seasons = useLive(seasonsWithTotals) ?? [];
+  useReadAhead(comparedSeasons, firstCompared(seasons));
   const weigh = useWeigh();
   const unit = useWeightUnit();
   const edit = useEdit();

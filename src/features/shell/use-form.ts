@@ -2,11 +2,14 @@ import { router, usePreventRemove } from 'expo-router';
 import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { canAdd } from '@/core/domain/access-window';
 import type { Refusal } from '@/core/domain/refusal';
 import type { Outcome } from '@/core/store/journal';
 import { haptics } from '@/platform/haptics';
 import { confirm } from '@/ui/confirm';
 import type { FieldProps } from '@/ui/field';
+
+import { useEntitlement, useToday } from './standing';
 
 interface FormOptions<Values, Saved> {
   initial: Values;
@@ -17,13 +20,16 @@ interface FormOptions<Values, Saved> {
   draft?: Values;
   /** True for a form that keeps a draft, and so has no need to ask before it is left. */
   keepsDraft?: boolean;
+  /** For a form that doesn't add to the journal, and so works after the free year too. */
+  ungated?: boolean;
 }
 
 export interface Form<Values> {
   values: Values;
   changed: Partial<Values>;
   dirty: boolean;
-  saving: boolean;
+  /** The free year is over. The form shows its record, and a change to it opens the subscribe sheet. */
+  closed: boolean;
   errors: Partial<Record<keyof Values, string>>;
   /** Why the last save failed, when no field is to blame. */
   failure: string | null;
@@ -56,21 +62,25 @@ export function useForm<Values extends object, Saved>(options: FormOptions<Value
   const [initial] = useState(options.initial);
   const [values, setValues] = useState(options.draft ?? initial);
   const [refused, setRefused] = useState<(Refusal & { attempt: number }) | null>(null);
-  const [stage, setStage] = useState<'editing' | 'saving' | 'done'>('editing');
+  const [released, setReleased] = useState(false);
   const attempts = useRef({ count: 0, busy: false });
   const changed = changedFields(initial, values);
   const dirty = Object.keys(changed).length > 0;
 
-  const allowLeaving = usePreventRemove(dirty && stage !== 'done' && !options.keepsDraft, ({ repeat }) => {
+  const closed = !canAdd(useEntitlement(), useToday()) && !options.ungated;
+  // What was being typed as the year ended can still be finished, or taken back.
+  const locked = closed && !dirty;
+
+  const allowLeaving = usePreventRemove(dirty && !released && !options.keepsDraft, ({ repeat }) => {
     void confirmDiscard().then((discard) => {
       if (!discard) return;
-      setStage('done');
+      setReleased(true);
       repeat();
     });
   });
 
   function release(): void {
-    setStage('done');
+    setReleased(true);
     allowLeaving();
   }
 
@@ -78,7 +88,6 @@ export function useForm<Values extends object, Saved>(options: FormOptions<Value
     // A ref, because the second of two quick taps can come before the next render.
     if (attempts.current.busy) return;
     attempts.current = { count: attempts.current.count + 1, busy: true };
-    setStage('saving');
     const outcome = await options.save(values, changed);
     if (outcome.ok) {
       haptics.saved();
@@ -87,7 +96,6 @@ export function useForm<Values extends object, Saved>(options: FormOptions<Value
       return;
     }
     attempts.current.busy = false;
-    setStage('editing');
     setRefused({ ...outcome.refusal, attempt: attempts.current.count });
     if (outcome.refusal.fields) AccessibilityInfo.announceForAccessibility(outcome.refusal.message);
     if (outcome.refusal.kind === 'accessClosed') router.push('/subscribe');
@@ -95,9 +103,10 @@ export function useForm<Values extends object, Saved>(options: FormOptions<Value
 
   const errors = (refused?.fields ?? {}) as Form<Values>['errors'];
   const blamed = Object.keys(refused?.fields ?? {}).filter((name) => name in values);
-  const submit = (): void => void save();
+  const submit = (): void => (locked ? router.push('/subscribe') : void save());
 
   function set(change: Parameters<Form<Values>['set']>[0]): void {
+    if (locked) return router.push('/subscribe');
     const changesTo = (current: Values): Partial<Values> =>
       typeof change === 'function' ? change(current) : change;
     setValues((current) => ({ ...current, ...changesTo(current) }));
@@ -113,7 +122,7 @@ export function useForm<Values extends object, Saved>(options: FormOptions<Value
     values,
     changed,
     dirty,
-    saving: stage === 'saving',
+    closed,
     errors,
     failure: refused && blamed.length === 0 ? refused.message : null,
     set,
@@ -125,6 +134,7 @@ export function useForm<Values extends object, Saved>(options: FormOptions<Value
       error: errors[name],
       focusRequest: blamed[0] === name ? refused?.attempt : 0,
       onSubmit: submit,
+      readOnly: locked,
     }),
   };
 }

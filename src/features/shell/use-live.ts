@@ -4,9 +4,11 @@ import {
   QueryClient,
   queryOptions,
   useQuery,
+  useQueryClient,
   type UseQueryOptions,
 } from '@tanstack/react-query';
-import { createContext, type RefObject, use } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { createContext, type RefObject, use, useCallback } from 'react';
 
 import type { Db } from '@/core/store/database';
 import type { Journal } from '@/core/store/journal';
@@ -27,7 +29,10 @@ export function createQueryClient(journal: Journal): QueryClient {
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false, throwOnError: true },
     },
   });
-  journal.subscribe(() => void queries.invalidateQueries());
+  journal.subscribe(() => {
+    queries.removeQueries({ predicate: (read) => read.getObserversCount() === 0 });
+    void queries.invalidateQueries();
+  });
   return queries;
 }
 
@@ -59,8 +64,10 @@ function reading<Args extends unknown[], Result>(
   });
 }
 
-/** Long enough for the screen that wants a result to be drawn. */
-const KEPT_FOR_SCREEN_MS = 2000;
+/** How long a result waits for the screen that wants it, unless a commit comes first. */
+const KEPT_FOR_SCREEN_MS = 60_000;
+/** Lets the screen in front do its own reading first. */
+const READ_AHEAD_AFTER_MS = 100;
 
 /** Runs a query before its screen is drawn, so that the screen is drawn once, with the result. */
 export function readAhead<Args extends unknown[], Result>(
@@ -70,6 +77,28 @@ export function readAhead<Args extends unknown[], Result>(
   ...args: Args
 ): Promise<Result> {
   return queries.fetchQuery({ ...reading(db, query, args), gcTime: KEPT_FOR_SCREEN_MS });
+}
+
+/** Reads what the grower is likely to open next, whenever this screen comes to the front. Returns the way to wait for it. */
+export function useReadAhead<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): () => Promise<Result> {
+  const queries = useQueryClient();
+  const { db } = useJournal();
+  const key = JSON.stringify(args);
+  const read = useCallback(
+    () => readAhead(queries, db, query, ...(JSON.parse(key) as Args)),
+    [queries, db, query, key],
+  );
+  useFocusEffect(
+    useCallback(() => {
+      // The screen that wants the result reports a failure.
+      const timer = setTimeout(() => void read().catch(() => {}), READ_AHEAD_AFTER_MS);
+      return () => clearTimeout(timer);
+    }, [read]),
+  );
+  return read;
 }
 
 function useResult<Result>(options: UseQueryOptions<Result>, follows: () => boolean): Result | undefined {

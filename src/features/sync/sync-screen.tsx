@@ -21,21 +21,26 @@ import { useSyncStatus } from './sync-row';
 import { useSync } from './sync-state';
 
 function WebDavSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const [connecting, setConnecting] = useState(false);
   const form = useForm({
+    ungated: true,
     initial: { url: '', user: '', password: '' },
-    save: (login) =>
-      connect(login).then(
-        () => ({ ok: true as const, value: null, before: [] }),
-        (error: unknown) => ({ ok: false as const, refusal: refusalOf(error) }),
-      ),
+    save(login) {
+      setConnecting(true);
+      return connect(login)
+        .finally(() => setConnecting(false))
+        .then(
+          () => ({ ok: true as const, value: null, before: [] }),
+          (error: unknown) => ({ ok: false as const, refusal: refusalOf(error) }),
+        );
+    },
     onSaved: onClose,
   });
   const plain = { autoCapitalize: 'none', autoCorrect: false } as const;
   return (
     <FormSheet
-      ungated
       title="Connect WebDAV"
-      saveLabel={form.saving ? 'Connecting…' : 'Connect'}
+      saveLabel={connecting ? 'Connecting…' : 'Connect'}
       form={form}
       onClose={onClose}
     >

@@ -1,4 +1,4 @@
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { useEffect } from 'react';
 
 import { accountsOf, type Secrets, shareSecrets } from '@/core/media/accounts';
@@ -29,7 +29,8 @@ async function remoteFor(folder: CloudFolder, listing: readonly string[], backen
     listing,
     held,
     keep: (all) => vault.set('secrets', all),
-    randomBytes: getRandomBytes,
+    // Not getRandomBytes, which uses Math.random in some development builds.
+    randomBytes: (length) => getRandomValues(new Uint8Array(length)),
   });
   return sealedRemote(accountsOf(secrets), ({ token }) => signedUrlStore(backend, token), cipher);
 }

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 
 import { foldName } from '@/core/domain/names';
 import { countOf } from '@/core/domain/numbers';
+import { contenders } from '@/core/queries/grow-again';
 import { varietyList, type VarietyListing } from '@/core/queries/varieties';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -17,7 +18,7 @@ import { TomatoMark } from '@/ui/tomato-mark';
 
 import { useWeigh } from '../shell/preferences';
 import { TabScreen } from '../shell/tab-screen';
-import { useLive } from '../shell/use-live';
+import { useLive, useReadAhead } from '../shell/use-live';
 
 const SORTS: Pick<Figure<VarietyListing>, 'label' | 'rank'>[] = [
   { label: 'Weight', rank: ({ grams }) => grams },
@@ -26,6 +27,7 @@ const SORTS: Pick<Figure<VarietyListing>, 'label' | 'rank'>[] = [
 
 export function VarietiesScreen(): ReactElement {
   const varieties = useLive(varietyList);
+  useReadAhead(contenders, null);
   const [search, setSearch] = useState('');
   const wanted = foldName(search);
   const [sorted, sortControl] = useSorted(

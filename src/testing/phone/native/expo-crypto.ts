@@ -3,7 +3,7 @@ jest.mock('expo-crypto', () => {
   const { nodeCipher } = require('../../node-media');
   return {
     randomUUID,
-    getRandomBytes: (length) => new Uint8Array(randomBytes(length)),
+    getRandomValues: (bytes) => Object.assign(bytes, [...randomBytes(bytes.length)]),
     CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
     digest: (algorithm, bytes) => webcrypto.subtle.digest(algorithm, bytes),
     AESEncryptionKey: { import: async (key) => key },
