@@ -9,12 +9,20 @@ import { condaInstall, fail } from './programs.mjs';
 
 const root = join(dirname(fileURLToPath(import.meta.url)), '..');
 
+// npm sets this while it installs this package from git, and has then fetched the packages itself.
+const fromGit = Boolean(process.env._PACOTE_NO_PREPARE_);
+
 function installPackages() {
   const wanted = createHash('sha256')
     .update(readFileSync(join(root, 'package-lock.json')))
     .digest('hex');
   const stamp = join(root, 'node_modules', '.installed-lock');
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
+  if (!fromGit) cleanInstall();
+  writeFileSync(stamp, wanted);
+}
+
+function cleanInstall() {
   console.error('Installing packages…');
   const options = { cwd: root, stdio: ['ignore', 2, 2], shell: process.platform === 'win32' };
   const { status } = spawnSync(
@@ -23,7 +31,6 @@ function installPackages() {
     options,
   );
   if (status !== 0) fail('`npm ci` failed. Its message is above.');
-  writeFileSync(stamp, wanted);
 }
 
 /** Building and serving work on Node 20. All else uses node:sqlite, which came with 22.13. */
@@ -41,7 +48,7 @@ function nodeFor(task) {
 
 // npm runs `prepare` when it packs this package or installs it from git, and needlessly after a plain install here.
 const [asked, ...args] = process.argv.slice(2);
-const packing = process.env.npm_command === 'pack' || Boolean(process.env._PACOTE_NO_PREPARE_);
+const packing = process.env.npm_command === 'pack' || fromGit;
 if (asked === 'prepare' && !packing && existsSync(join(root, '.git'))) process.exit(0);
 const task = asked === 'prepare' ? 'build' : asked;
 

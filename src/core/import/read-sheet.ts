@@ -30,7 +30,7 @@ export const NO_DATE = 'It has no date';
 const ROWS_BETWEEN_PAUSES = 4000;
 
 /** Lets the screen draw during a long job. */
-export const pause = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
+const pause = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
 
 export async function readSheet(
   { name, grid }: { name: string; grid: Grid },

@@ -21,7 +21,7 @@ export class StoreError extends Error {
   }
 }
 
-export const TIMEOUT_MS = 20_000;
+const TIMEOUT_MS = 20_000;
 
 /** The app's own backend: each transfer asks it for a signed address, and then uses that. */
 export function signedUrlStore(backend: string, token: string): MediaStore {

@@ -44,7 +44,7 @@ export interface Suggestion {
     | { flavour: number; tastings: number };
 }
 
-export async function suggestedAwards(db: Db, seasonId: string): Promise<Partial<Record<Award, Suggestion>>> {
+async function suggestedAwards(db: Db, seasonId: string): Promise<Partial<Record<Award, Suggestion>>> {
   const varieties = await seasonVarieties(db, seasonId);
   const winner = ({ varietyId, name }: VarietyInSeason, because: Suggestion['because']): Suggestion => ({
     varietyId,
