@@ -80,3 +80,18 @@ test('an update waits for the grower, strands no open page and keeps a draft', a
     rmSync(build, { recursive: true });
   }
 });
+
+test('the journal opens once the page before it has let go of its file', async ({ page, context }) => {
+  await seed(page, twoPlants);
+  await page.goto('/icon-192.png');
+  await expect(() =>
+    page.evaluate(async () => {
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      const writer = await (await pool.values().next()).value.createWritable();
+      setTimeout(() => writer.abort(), 2500);
+    }),
+  ).toPass();
+  const next = await context.newPage();
+  await next.goto('/');
+  await expect(button(next, 'Log harvest for A1')).toBeVisible();
+});

@@ -1,2 +1,4 @@
 /** A phone app has its storage to itself. */
-export async function claimStorage(): Promise<void> {}
+export function claimStorage<Opened>(open: () => Promise<Opened>): Promise<Opened> {
+  return open();
+}

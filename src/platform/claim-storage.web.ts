@@ -1,10 +1,13 @@
 /** Long enough for a page that is being reloaded to let go. */
 const WAIT_FOR_OTHER_TAB_MS = 1500;
 
+/** Its worker can hold the files for longer, since a browser gives a busy one two seconds to stop. */
+const WAIT_FOR_FILES_MS = 6000;
+
 let held = false;
 
 /** Makes this tab the only one with the journal open, or throws the reason why it can't be. */
-export async function claimStorage(): Promise<void> {
+async function claimTab(): Promise<void> {
   if (held) return;
   if (!window.isSecureContext) {
     throw new Error(
@@ -24,4 +27,15 @@ export async function claimStorage(): Promise<void> {
   held = true;
   // Without this, a browser that is short of space may clear the journal.
   void navigator.storage.persist();
+}
+
+/** Opens a database once this tab has the storage to itself. */
+export async function claimStorage<Opened>(open: () => Promise<Opened>): Promise<Opened> {
+  await claimTab();
+  for (const until = Date.now() + WAIT_FOR_FILES_MS; Date.now() < until;) {
+    const opened = await open().catch(() => null);
+    if (opened) return opened;
+    await new Promise((resolve) => setTimeout(resolve, 100));
+  }
+  return open();
 }

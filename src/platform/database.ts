@@ -6,8 +6,7 @@ import type { Sqlite } from '@/core/store/database';
 import { claimStorage } from './claim-storage';
 
 export async function openSqlite(name: string): Promise<Sqlite> {
-  await claimStorage();
-  const database = await openDatabaseAsync(name);
+  const database = await claimStorage(() => openDatabaseAsync(name));
   // Only this tab has the file. Saying so spares each statement a look at it, and each commit a new journal file.
   if (Platform.OS === 'web')
     await database.execAsync('pragma locking_mode = exclusive; pragma journal_size_limit = 1000000');
