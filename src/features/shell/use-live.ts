@@ -31,12 +31,14 @@ export function createQueryClient(journal: Journal): QueryClient {
   });
   journal.subscribe(() => {
     queries.removeQueries({ predicate: (read) => read.getObserversCount() === 0 });
-    void queries.invalidateQueries();
+    void queries.invalidateQueries({ refetchType: 'none' });
+    // After whatever the save itself does next, which is what the grower is waiting to see.
+    setTimeout(() => catchUp(queries), 0);
   });
   return queries;
 }
 
-/** Reads again what changed while the screen now in front was covered. */
+/** Reads again what has changed for the screen in front. */
 export function catchUp(queries: QueryClient): void {
   void queries.refetchQueries(
     { type: 'active', predicate: ({ state }) => state.isInvalidated },
