@@ -4,6 +4,9 @@ import { harvestLog, type LoggedHarvest } from './harvests';
 import { gallery, type GalleryPhoto } from './media';
 import { type PlantDetail, plantDetail } from './plants';
 
+/** How many of its harvests a plant's page opens with. */
+export const FIRST_HARVESTS = 5;
+
 export interface PlantStory {
   plant: PlantDetail;
   figures: Performance;

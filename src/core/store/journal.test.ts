@@ -34,6 +34,16 @@ test('whichever statement of a save fails, nothing changes and the cause is give
   }
 });
 
+test('a rehearsed save changes nothing, and tells no screen', async () => {
+  const { journal, plantId } = await onePlant();
+  const before = [await rowsOf(journal.db), await readModelOf(journal)];
+  const told = jest.fn();
+  journal.subscribe(told);
+  await journal.rehearse(logHarvest, { plantId, date: '2026-07-01', totalWeightG: 5, fruitCount: 1 });
+  expect([await rowsOf(journal.db), await readModelOf(journal)]).toEqual(before);
+  expect(told).not.toHaveBeenCalled();
+});
+
 test('a database from a newer release is never written to', async () => {
   const sqlite = nodeSqlite();
   await sqlite.query('pragma user_version = 99', []);

@@ -1,6 +1,6 @@
 import { canAdd, EARLIEST_FIRST_USE } from '../domain/access-window';
 import { dateAt, type IsoDate } from '../domain/dates';
-import { type Refusal, refusalOf, Refused } from '../domain/refusal';
+import { type Refusal, refusalOf, refuse, Refused } from '../domain/refusal';
 import { entitlement } from '../queries/entitlement';
 import type { Command } from './command';
 import { connect, type Db, runAll, type Sqlite } from './database';
@@ -21,6 +21,8 @@ export interface Journal {
   newId(): string;
   /** The one way in which the grower's changes are saved. It never throws. */
   run<Input, Output>(command: Command<Input, Output>, input: Input): Promise<Outcome<Output>>;
+  /** Runs a command and rolls it back, which leaves its statements compiled and its pages in memory. */
+  rehearse<Input>(command: Command<Input, unknown>, input: Input): Promise<unknown>;
   /** One transaction and then a refresh, for work that stamps no rows: a merge, or this device's own state. */
   transact<Value>(work: (db: Db) => Promise<Value>): Promise<Value>;
   /** Calls back after each commit. Returns the way to stop. */
@@ -91,6 +93,8 @@ export async function openJournal({ sqlite, now, newId }: JournalParts): Promise
     today: () => dateAt(now()),
     newId,
     run,
+    rehearse: (command, input) =>
+      run({ ...command, run: (tx) => command.run(tx, input).then(() => refuse('Rehearsed')) }, null),
     transact,
     subscribe(listener) {
       listeners.add(listener);

@@ -3,11 +3,13 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { memo, type ReactElement } from 'react';
 
 import type { GardenPlant } from '@/core/queries/garden';
+import { FIRST_HARVESTS, plantStory } from '@/core/queries/plant-story';
 import { IconButton } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 
 import { PlantPicture } from '../photos/plant-picture';
 import { useWeigh } from '../shell/preferences';
+import { briefly, useReader } from '../shell/read-ahead';
 import { useSeason } from '../shell/standing';
 import { useEdit } from '../shell/use-edit';
 import { statusWords } from './plant-status';
@@ -15,13 +17,18 @@ import { statusWords } from './plant-status';
 export const PlantRow = memo(function PlantRow({ plant }: { plant: GardenPlant }): ReactElement {
   const weigh = useWeigh();
   const edit = useEdit(useSeason());
+  const read = useReader();
+  async function open(): Promise<void> {
+    await briefly(read(plantStory, plant.id, FIRST_HARVESTS));
+    router.push(`/plant/${plant.id}`);
+  }
   return (
     <ListRow
       title={plant.label}
       detail={[!plant.pooled && plant.varietyName, statusWords(plant)].filter(Boolean).join(' · ')}
       value={plant.harvests ? weigh(plant.grams) : null}
       leading={<PlantPicture photoId={plant.photoId} fruitColor={plant.fruitColor} />}
-      onPress={() => router.push(`/plant/${plant.id}`)}
+      onPress={() => void open()}
       onLongPress={() => edit(() => router.push('/reorder'))}
       trailing={
         <IconButton

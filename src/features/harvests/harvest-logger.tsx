@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
@@ -22,10 +21,11 @@ import { DeleteButton } from '../shell/delete-button';
 import { FormScreen } from '../shell/form-screen';
 import { withoutRecord } from '../shell/missing-screen';
 import { useWeightUnit } from '../shell/preferences';
+import { briefly, useReader } from '../shell/read-ahead';
 import { useJournal } from '../shell/services';
 import { useSeasonWithId } from '../shell/standing';
 import { useForm } from '../shell/use-form';
-import { readAhead, useReadOnce } from '../shell/use-live';
+import { useReadOnce } from '../shell/use-live';
 import { toastWithUndo } from '../shell/use-run';
 import {
   blankHarvest,
@@ -34,21 +34,23 @@ import {
   type HarvestValues,
   harvestValues,
 } from './harvest-values';
+import { useRehearsal } from './use-rehearsal';
 import { WeightField } from './weight-field';
 
 function HarvestForm({ plant, harvest }: { plant: PlantDetail; harvest?: LoggedHarvest }): ReactElement {
   const journal = useJournal();
-  const queries = useQueryClient();
+  const read = useReader();
   const unit = useWeightUnit();
   const season = useSeasonWithId(plant.seasonId);
+  useRehearsal(plant.id);
   const form = useForm<HarvestValues, string | void>({
     initial: harvest ? harvestValues(harvest, unit) : blankHarvest(journal.today()),
     async save(values, changed) {
       const outcome = await (harvest
         ? journal.run(editHarvest, { id: harvest.id, ...harvestChanges(values, changed, unit) })
         : journal.run(logHarvest, { plantId: plant.id, ...harvestInput(values, unit) }));
-      // So that the Garden comes back with the new total on it. It reports its own failure to read.
-      await readAhead(queries, journal.db, garden, plant.seasonId).catch(() => {});
+      // So that the Garden comes back with the new total on it.
+      await briefly(read(garden, plant.seasonId));
       return outcome;
     },
     onSaved({ before }, values) {

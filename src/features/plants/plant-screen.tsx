@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { type ReactElement, useState } from 'react';
 
-import { plantStory } from '@/core/queries/plant-story';
+import { FIRST_HARVESTS, plantStory } from '@/core/queries/plant-story';
 import { BelowFold } from '@/ui/below-fold';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -21,8 +21,6 @@ import { useLive } from '../shell/use-live';
 import { PlantFacts } from './plant-facts';
 import { PlantHarvests } from './plant-harvests';
 import { PlantMenu } from './plant-menu';
-
-const FIRST_HARVESTS = 5;
 
 export function PlantScreen(): ReactElement | null {
   const { id } = useLocalSearchParams<{ id: string }>();

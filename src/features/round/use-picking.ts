@@ -11,10 +11,11 @@ import { haptics } from '@/platform/haptics';
 import { announce } from '@/ui/announce';
 import { confirm } from '@/ui/confirm';
 
+import { useRehearsal } from '../harvests/use-rehearsal';
 import { useWeigh, useWeightUnit } from '../shell/preferences';
+import { useReadAhead, useReader } from '../shell/read-ahead';
 import { useJournal } from '../shell/services';
 import { confirmDiscard } from '../shell/use-form';
-import { useReadAhead } from '../shell/use-live';
 import type { Line } from './figure-lines';
 import { ERASE } from './keypad';
 import { figuresOf, NOTHING_TYPED, typedOf, withoutLastKey } from './typed-figures';
@@ -48,7 +49,10 @@ export function usePicking({ round, plant, harvest, onChange, onSaved }: Picking
   const weigh = useWeigh();
   const [cursor, setCursor] = useState({ at: round.at, line: 'fruitCount' as Line, request: 1 });
   const [error, setError] = useState<Picking['error']>(null);
-  const readUsual = useReadAhead(totals, { varietyId: plant.varietyId });
+  const read = useReader();
+  const variety = { varietyId: plant.varietyId };
+  useReadAhead(totals, variety);
+  useRehearsal(plant.id);
   const saving = useRef(false);
   const typed = round.typed ?? (harvest ? typedOf(harvest, unit) : NOTHING_TYPED);
   const active = cursor.line;
@@ -75,7 +79,7 @@ export function usePicking({ round, plant, harvest, onChange, onSaved }: Picking
   const press = useCallback((key: string) => latestPress.current(key), []);
 
   async function passesSecondLook(): Promise<boolean> {
-    const odd = oddFruitWeight(figuresOf(typed, unit), await readUsual());
+    const odd = oddFruitWeight(figuresOf(typed, unit), await read(totals, variety));
     if (!odd) return true;
     const usually =
       odd.usualG === null ? '' : ` Your ${plant.varietyName} is usually about ${weigh(odd.usualG)}.`;

@@ -11,9 +11,10 @@ import { Column, Columns, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 
 import { useWeigh, useWeightUnit } from '../shell/preferences';
+import { useReadAhead } from '../shell/read-ahead';
 import { TabScreen } from '../shell/tab-screen';
 import { useEdit } from '../shell/use-edit';
-import { useLive, useReadAhead } from '../shell/use-live';
+import { useLive } from '../shell/use-live';
 import { firstCompared } from './compare-screen';
 
 export function SeasonsScreen(): ReactElement {

@@ -2,8 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 
+import { catchUp } from './query-cache';
 import { SceneFrame } from './scene-frame';
-import { catchUp, InFrontContext } from './use-live';
+import { InFrontContext } from './use-live';
 
 function Scene({ children }: { children: ReactNode }): ReactElement {
   const queries = useQueryClient();

@@ -17,8 +17,9 @@ import { SearchField } from '@/ui/search-field';
 import { TomatoMark } from '@/ui/tomato-mark';
 
 import { useWeigh } from '../shell/preferences';
+import { useReadAhead } from '../shell/read-ahead';
 import { TabScreen } from '../shell/tab-screen';
-import { useLive, useReadAhead } from '../shell/use-live';
+import { useLive } from '../shell/use-live';
 
 const SORTS: Pick<Figure<VarietyListing>, 'label' | 'rank'>[] = [
   { label: 'Weight', rank: ({ grams }) => grams },
