@@ -140,3 +140,18 @@ test('a browser that dies in the middle of an import keeps the journal as it was
   await reopened.goto('/yields');
   await expect(field(reopened, 'Total weight: 900 g')).toBeVisible();
 });
+
+test('a backup whose share sheet is cancelled does not count as made', async ({ page }) => {
+  await page.addInitScript(() =>
+    Object.assign(navigator, {
+      canShare: () => true,
+      share: () => Promise.reject(new DOMException('', 'AbortError')),
+    }),
+  );
+  await seed(page, twoPlants);
+  await page.goto('/backup');
+  await tap(page, 'Make a backup');
+  await expect(text(page, 'Sharing was cancelled, so the backup was not saved anywhere.')).toBeVisible();
+  await page.goto('/settings');
+  await expect(button(page, 'Make a backup, One file with everything')).toBeVisible();
+});

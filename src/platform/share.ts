@@ -6,12 +6,15 @@ import { discard } from './temporary-file';
 
 export type Write = (bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
 
-/** Writes a file a part at a time, so that it may be larger than memory, and opens the share sheet with it. */
+/**
+ * Writes a file a part at a time, so that it may be larger than memory, and opens the share sheet with it.
+ * Returns false when it is known that the grower cancelled, which a phone's sheet doesn't say.
+ */
 export async function shareFile(
   name: string,
   type: string,
   fill: (write: Write) => Promise<void>,
-): Promise<void> {
+): Promise<boolean> {
   if (!hasNativeModule('ExpoSharing')) unavailable('Sharing a file');
   const { shareAsync } = await import('expo-sharing');
   // Another app may still be reading the last file when the sheet closes, so that goes only now.
@@ -30,6 +33,7 @@ export async function shareFile(
   }
   // iOS goes by the name. Given a type, it adds that type's usual ending to a name that has another.
   await shareAsync(file.uri, { dialogTitle: name, ...(Platform.OS === 'android' && { mimeType: type }) });
+  return true;
 }
 
 export async function shareText(title: string, text: string): Promise<void> {

@@ -2,23 +2,27 @@ import type { Write } from './share';
 
 const DOWNLOAD_START_MS = 60_000;
 
-function download(file: File): void {
+function download(file: File): true {
   const href = URL.createObjectURL(file);
   Object.assign(document.createElement('a'), { href, download: file.name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+  return true;
 }
 
 /** Shares where the browser can, and otherwise downloads: it refuses once the tap is a few seconds old. */
-async function offer(data: ShareData, file: File): Promise<void> {
+async function offer(data: ShareData, file: File): Promise<boolean> {
   if (!navigator.canShare?.(data)) return download(file);
-  await navigator.share(data).catch((error: DOMException) => error.name === 'AbortError' || download(file));
+  return navigator.share(data).then(
+    () => true,
+    (error: DOMException) => error.name !== 'AbortError' && download(file),
+  );
 }
 
 export async function shareFile(
   name: string,
   type: string,
   fill: (write: Write) => Promise<void>,
-): Promise<void> {
+): Promise<boolean> {
   // Written to disk as it comes, so that a large backup is never held in memory.
   const handle = await (await navigator.storage.getDirectory()).getFileHandle('sharing', { create: true });
   const stream = await handle.createWritable();
@@ -30,9 +34,9 @@ export async function shareFile(
     throw error;
   }
   const file = new File([await handle.getFile()], name, { type });
-  await offer({ files: [file] }, file);
+  return offer({ files: [file] }, file);
 }
 
-export function shareText(title: string, text: string): Promise<void> {
-  return offer({ title, text }, new File([text], `${title}.txt`, { type: 'text/plain' }));
+export async function shareText(title: string, text: string): Promise<void> {
+  await offer({ title, text }, new File([text], `${title}.txt`, { type: 'text/plain' }));
 }

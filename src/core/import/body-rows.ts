@@ -19,6 +19,7 @@ function recordRows(table: Table, columns: readonly Column[]): BodyRow[] {
   const [headerKey, corner] = [rowKey(header), rowKey(header.slice(0, 1))];
   const indexOf = (role: Role): number => columns.find((column) => column.role === role)?.index ?? -1;
   const [dateAt, varietyAt] = [indexOf('date'), indexOf('variety')];
+  const listsHarvests = indexOf('weight') >= 0 || indexOf('fruit') >= 0;
   const ditto = once(isDitto);
   const rows: BodyRow[] = [];
   const above: Cell[] = [];
@@ -34,9 +35,9 @@ function recordRows(table: Table, columns: readonly Column[]): BodyRow[] {
       const at = written.indexOf(filled[0]!);
       const isNumber = contentOf(filled[0]) === 'number';
       const said = isNumber && at > 0 ? {} : headingOf(filled[0]!);
-      // With no dates, as in a list of seeds, a name alone is a record.
+      // A name alone is a record where there are no dates, as in a list of seeds. Among plantings it may be one.
       const isName =
-        dateAt < 0 &&
+        (dateAt < 0 || (!listsHarvests && said.variety !== undefined)) &&
         !table.datesAcross &&
         at === varietyAt &&
         !heading.date &&

@@ -1,5 +1,5 @@
 import { type BodyRow, bodyRows } from './body-rows';
-import { isBlank, textOf } from './cells';
+import { filledIn, isBlank, textOf } from './cells';
 import type { Column } from './columns';
 import { isDayNumber, isYear } from './contents';
 import { writtenDate } from './date-cells';
@@ -72,12 +72,15 @@ function splitFigure(
     : undefined;
 }
 
+const ONLY_A_NAME = 'It has only a name. If that is a variety and not a heading, give it a date';
+
 /** One row for each record. */
 export function listEntries(table: Table, columns: readonly Column[]): Entries {
   const rows = bodyRows(table, columns);
   const weights = columns.filter(({ role }) => role === 'weight');
   const weightsOf = weightReader(weights, rows, false);
   const has = (role: Role): boolean => columns.some((column) => column.role === role);
+  const dated = has('date');
   // One line above all the rows is a title. Several, from the first row on, name each its own rows.
   const headed =
     !has('variety') &&
@@ -87,7 +90,10 @@ export function listEntries(table: Table, columns: readonly Column[]): Entries {
     const cells = cellsByRole(written, columns);
     cells.crop ??= heading.crop;
     if (headed) cells.variety = heading.variety;
-    const fault = splitFigure(written, table.header.length, weights[weights.length - 1], columns);
+    const fault =
+      dated && !heading.date && cells.variety !== undefined && filledIn(written).length === 1
+        ? ONLY_A_NAME
+        : splitFigure(written, table.header.length, weights[weights.length - 1], columns);
     return { row, dateIndex, cells, weights: weightsOf(written), fault };
   });
   return {

@@ -37,6 +37,12 @@ async function outcome(bytes: Uint8Array, answers: Answers = {}): Promise<string
 
 test.each<[string, string, Answers, string]>([
   [
+    'a name alone among dated plantings',
+    'Variety,Transplanted\nRoma,2026-05-01\nSungold,\nCarbon,2026-05-02',
+    {},
+    'planted 05-01 Roma x1; planted 05-02 Carbon x1; skips row 3',
+  ],
+  [
     'ditto marks',
     'Date,Variety,Weight (g)\n2026-07-20,Roma,500\n"""",Sungold,100\n2026-07-21,"""",50\nditto,〃,60',
     {},

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { writeBackup } from '@/core/backup/write-backup';
 import { countOf } from '@/core/domain/numbers';
+import { refuse } from '@/core/domain/refusal';
 import { noteBackupTime } from '@/core/queries/backup-times';
 import { sha256 } from '@/platform/sha256';
 import { shareFile } from '@/platform/share';
@@ -20,9 +21,16 @@ export function BackupScreen(): ReactElement {
   const [missing, setMissing] = useState<number | null>(null);
 
   async function make(onProgress: OnProgress): Promise<void> {
-    await shareFile(`tomato-journal-backup-${journal.today()}.tar`, 'application/x-tar', async (write) =>
-      setMissing((await writeBackup({ journal, files, sha256, onProgress }, write)).missing),
+    let leftOut = 0;
+    const shared = await shareFile(
+      `tomato-journal-backup-${journal.today()}.tar`,
+      'application/x-tar',
+      async (write) => {
+        leftOut = (await writeBackup({ journal, files, sha256, onProgress }, write)).missing;
+      },
     );
+    if (!shared) refuse('Sharing was cancelled, so the backup was not saved anywhere.');
+    setMissing(leftOut);
     await journal.transact((db) => noteBackupTime(db, { madeAt: journal.now() }));
   }
 

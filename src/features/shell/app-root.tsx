@@ -1,5 +1,5 @@
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
-import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -12,20 +12,15 @@ import { palettes, SERIF } from '@/ui/tokens';
 
 import { Background } from './background';
 import { ErrorScreen } from './error-screen';
-import { readFirstScreen } from './launch';
+import { close, launch, type Opened } from './launch';
 import { usePreferences } from './preferences';
 import { sceneLayout } from './scene';
 import { STACK_PRESENTATION } from './scene-frame';
-import { openServices, type Services, ServicesContext, useSampleShown } from './services';
+import { ServicesContext, useSampleShown } from './services';
 import { StandingProvider } from './standing';
 import { useScheme } from './use-scheme';
 
 void SplashScreen.preventAutoHideAsync();
-
-interface Opened {
-  services: Services;
-  queries: QueryClient;
-}
 
 function OpenApp({ services, queries }: Opened): ReactElement {
   const scheme = useScheme();
@@ -66,11 +61,9 @@ function OpenApp({ services, queries }: Opened): ReactElement {
 function Opener({ isSample, onRetry }: { isSample: boolean; onRetry: () => void }): ReactElement | null {
   const [opened, setOpened] = useState<Opened | { error: unknown } | null>(null);
   useEffect(() => {
-    const opening = openServices(isSample);
-    opening
-      .then(async (services) => setOpened({ services, queries: await readFirstScreen(services) }))
-      .catch((error: unknown) => setOpened({ error }));
-    return () => void opening.then(({ journal }) => journal.db.destroy()).catch(() => {});
+    const opening = launch(isSample);
+    opening.then(setOpened, (error: unknown) => setOpened({ error }));
+    return () => void opening.then(close).catch(() => {});
   }, [isSample]);
   if (!opened) return null;
   return 'services' in opened ? (

@@ -6,15 +6,27 @@ import { selectedSeason, standing } from '@/core/queries/standing';
 import { loadPreferences, usePreferences } from './preferences';
 import { createQueryClient } from './query-cache';
 import { readerOf } from './read-ahead';
-import type { Services } from './services';
+import { openServices, type Services } from './services';
 
-/** Reads all that the first screen shows, so that it is drawn once. */
-export async function readFirstScreen({ journal }: Services): Promise<QueryClient> {
+export interface Opened {
+  services: Services;
+  queries: QueryClient;
+}
+
+/** Opens a journal and reads all that the first screen shows, so that the screen is drawn once. */
+export async function launch(isSample: boolean): Promise<Opened> {
+  const services = await openServices(isSample);
+  const { journal } = services;
   const queries = createQueryClient(journal);
   const read = readerOf(queries, journal.db);
   await loadPreferences(journal);
   const held = await read(standing);
   const season = selectedSeason(held, usePreferences.getState().seasonId);
   if (season) await read(garden, season.id);
-  return queries;
+  return { services, queries };
+}
+
+export function close({ services, queries }: Opened): Promise<void> {
+  queries.clear();
+  return services.journal.db.destroy();
 }
