@@ -86,13 +86,46 @@ test('search finds a variety in any script, and an archived plant leaves the lis
   await field(page, 'Search plants').fill('чёрный');
   await expect.poll(() => walkOrder(page)).toEqual(['A2']);
   await tap(page, /^A2, /);
-  await tap(page, 'Plant actions');
   await tap(page, 'Archive');
+  await expect(button(page, 'Return to the Garden')).toBeVisible();
   await tap(page, 'Back');
   await tap(page, 'Clear search');
   await expect.poll(() => walkOrder(page)).toEqual(['A1', 'A3']);
   await tap(page, 'Show 1 archived plant');
   await expect.poll(() => walkOrder(page)).toEqual(['A1', 'A2', 'A3']);
+});
+
+test('a plant is marked as died from its page, and the round leaves it out', async ({ page }) => {
+  await seed(page, threePlants);
+  await tap(page, /^A1, /);
+  await tap(page, 'Plant actions');
+  await tap(page, 'Mark as died');
+  await field(page, 'Cause').fill('Blight');
+  await tap(page, 'Save plant');
+  await expect(text(page, /^Died .*: Blight$/)).toBeVisible();
+  await tap(page, 'Back');
+  await tap(page, 'Picking round');
+  await expect(button(page, 'Whole garden, 2 plants')).toBeVisible();
+});
+
+test('an empty tab says what to do next, and offers nothing to filter', async ({ page }) => {
+  await seed(page, (journal) => journal.season());
+  await openTab(page, 'Yields');
+  await expect(text(page, 'No harvests yet')).toBeVisible();
+  await expect(button(page, /^Variety: /)).toBeHidden();
+  await openTab(page, 'Varieties');
+  await expect(text(page, 'No varieties yet')).toBeVisible();
+  await expect(field(page, 'Search varieties')).toBeHidden();
+  await tap(page, 'Go to the Garden');
+  await expect(text(page, 'Add your first plant')).toBeVisible();
+});
+
+test('on a tablet a plant’s harvests lie beside its photos', async ({ page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await seed(page, threePlants);
+  await tap(page, /^A1, /);
+  const leftOf = async (name) => (await page.getByRole('heading', { name }).boundingBox()).x;
+  expect((await leftOf('Harvests')) - (await leftOf('Photos'))).toBeGreaterThan(300);
 });
 
 test('a harvest shows in the totals and on the leaderboard', { tag: '@check-4' }, async ({ page }) => {

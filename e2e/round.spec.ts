@@ -84,6 +84,18 @@ test('a round works from the keyboard in pounds, asks about a slipped digit and 
   await expect(field(page, 'Harvests: 3')).toBeVisible();
 });
 
+test('a round starts with no earlier Undo under the thumb', async ({ page }) => {
+  await seed(page, twoPlants);
+  await tap(page, /^A1, /);
+  await tap(page, 'Archive');
+  await tap(page, 'Back');
+  await tap(page, 'Picking round');
+  await expect(button(page, 'Undo')).toBeVisible();
+  await tap(page, /^Whole garden/);
+  await expect(button(page, 'Next: weight')).toBeVisible();
+  await expect(button(page, 'Undo')).toBeHidden({ timeout: 1000 });
+});
+
 test('several plants are archived together, and that is undone', async ({ page }) => {
   await seed(page, twoPlants);
   await tap(page, 'Garden actions');

@@ -150,7 +150,8 @@ test('a finished season leads through verdicts to next season’s garden and sho
   for (const step of ['Next', 'Next', 'Finish', 'Archive season']) await tap(page, step);
   await expect(text(page, '2026 is archived, so it is read-only.')).toBeVisible();
   await tap(page, 'Back');
-  await tap(page, 'Start a new season');
+  await openTab(page, 'Garden');
+  await tap(page, 'Plan next season');
   expect(String((await takeDownload(page, 'Share the shopping list')).buffer)).toBe(
     'Seed shopping list\nBrandywine: no seed',
   );

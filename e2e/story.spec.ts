@@ -130,10 +130,16 @@ test('a recipe is saved, cooked, filtered and found', async ({ page }) => {
   await field(page, 'Recipe').fill('Roast with garlic');
   await choose(page, '4');
   await tap(page, 'Save recipe');
+  await expect.poll(async () => (await button(page, /^Photo, /).boundingBox()).width).toBeGreaterThan(300);
   await tap(page, 'Cooked it today');
   await tap(page, 'Back');
   await field(page, 'Search recipes').fill('garlic');
   await expect(button(page, /^Slow sauce, Sauce · Cooked .* Rated 4 of 5/)).toBeVisible();
+  await field(page, 'Search recipes').fill('basil');
+  await expect(text(page, 'No recipe matches')).toBeVisible();
+  await field(page, 'Search recipes').fill('');
+  await expect(button(page, /^Slow sauce/)).toBeVisible();
+  await expect(field(page, 'Search recipes')).toBeFocused();
   await choose(page, 'Soup');
   await expect(text(page, 'No recipe matches')).toBeVisible();
 });

@@ -64,40 +64,52 @@ const useStyles = themedStyles((colors) => ({
   third: { width: '33.3%', paddingRight: space.sm },
   even: { flex: 1, paddingRight: space.sm },
   whole: { width: '100%' },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  name: { width: '20%' },
+  shrink: { flexShrink: 1 },
+  rest: { flex: 1 },
+  underFigures: { marginLeft: '20%', paddingLeft: space.xs },
 }));
 
 interface FigureRowProps<Item> {
   item: Item;
   figures: readonly Figure<Item>[];
   leading?: ReactNode;
+  /** It has the whole width of a wide screen, and not one column of it. */
+  spans?: boolean;
   onPress?: () => void;
   children?: ReactNode;
 }
 
-/** A name above its figures, which sit in one line where there is room and wrap where there isn't. */
+/** A name with its figures, which sit in one line where there is room and wrap where there isn't. */
 export function FigureRow<Item extends { name: string }>({
   item,
   figures,
   leading,
+  spans,
   onPress,
   children,
 }: FigureRowProps<Item>): ReactElement {
   const styles = useStyles();
-  const { wide, cramped } = useRoom();
+  const { wide, cramped, columns } = useRoom();
+  const oneLine = spans && wide;
+  const cellStyle = cramped ? styles.whole : spans && columns > 1 ? styles.even : styles.third;
   const cells = figures.map(({ label, text, note }) => ({ label, text: text(item), note: note?.(item) }));
   const label = [
     item.name,
     ...cells.map((cell) => `${cell.label}: ${cell.text}${cell.note ? ` (${cell.note})` : ''}`),
   ].join(', ');
   const content = (
-    <Column gap="xs">
-      <Row>
+    <Column gap="xs" style={oneLine && styles.line}>
+      <Row style={oneLine && styles.name}>
         {leading}
-        <Text variant="strong">{item.name}</Text>
+        <Text variant="strong" style={styles.shrink}>
+          {item.name}
+        </Text>
       </Row>
-      <View style={styles.cells}>
+      <View style={[styles.cells, oneLine && styles.rest]}>
         {cells.map((cell) => (
-          <View key={cell.label} style={cramped ? styles.whole : wide ? styles.even : styles.third}>
+          <View key={cell.label} style={cellStyle}>
             <Text variant="small" tone="muted">
               {cell.label}
             </Text>
@@ -123,7 +135,7 @@ export function FigureRow<Item extends { name: string }>({
           {content}
         </View>
       )}
-      {children}
+      {children && <View style={oneLine && styles.underFigures}>{children}</View>}
     </View>
   );
 }

@@ -5,8 +5,8 @@ import { useTextScale } from './text-size';
 import { space } from './tokens';
 
 /**
- * `wide` has room for two columns, and a wide screen's list for `columns` of rows. `cramped` has large text on a small
- * screen, where rows must stack.
+ * `wide` has room for a rail beside the content, and `columns` is how many phone-wide columns fit. `cramped` has large
+ * text on a small screen, where rows must stack.
  */
 export function useRoom(): { wide: boolean; cramped: boolean; columns: number } {
   const width = useWindowDimensions().width / useTextScale();
@@ -45,7 +45,7 @@ export function Columns({
   when?: 'wide';
 }): ReactElement {
   const room = useRoom();
-  const across = when === 'wide' ? room.wide : !room.cramped;
+  const across = when === 'wide' ? room.columns > 1 : !room.cramped;
   return (
     <View style={{ flexDirection: across ? 'row' : 'column', gap: when === 'wide' ? space.xl : space.md }}>
       {children.map(

@@ -50,6 +50,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Controls of its own, beside the part that `onPress` covers. */
   trailing?: ReactNode;
+  /** Shows that it leads on. A row with a figure or controls goes without, unless it is asked for. */
+  chevron?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
 }
@@ -62,6 +64,7 @@ export function ListRow({
   valueDetail,
   leading,
   trailing,
+  chevron = !trailing && !value,
   onPress,
   onLongPress,
 }: ListRowProps): ReactElement {
@@ -95,7 +98,7 @@ export function ListRow({
         {cramped && figures}
       </View>
       {!cramped && Boolean(value || valueDetail) && <View style={styles.figures}>{figures}</View>}
-      {onPress && !trailing && !value && <Icon shape={ChevronRight} tone="muted" size={18} />}
+      {onPress && chevron && <Icon shape={ChevronRight} tone="muted" size={18} />}
     </>
   );
   return (

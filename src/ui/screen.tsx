@@ -33,6 +33,8 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   rule: { borderTopWidth: 1, borderColor: colors.rule },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  // Buttons keep a button's size, however wide the screen.
+  corner: { width: '100%', maxWidth: 420, alignSelf: 'flex-end' },
 }));
 
 export interface ScreenProps {
@@ -103,7 +105,9 @@ export function Screen({
         <FrontToast />
         {footer ? (
           <View style={styles.rule}>
-            <View style={[styles.footer, width]}>{footer}</View>
+            <View style={width}>
+              <View style={[styles.footer, wide && room.columns > 1 && styles.corner]}>{footer}</View>
+            </View>
           </View>
         ) : null}
       </View>

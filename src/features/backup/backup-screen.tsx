@@ -7,9 +7,9 @@ import { noteBackupTime } from '@/core/queries/backup-times';
 import { sha256 } from '@/platform/sha256';
 import { shareFile } from '@/platform/share';
 import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
 
 import { JobBar } from '../shell/job-bar';
 import { useServices } from '../shell/services';
@@ -43,10 +43,11 @@ export function BackupScreen(): ReactElement {
         </JobBar>
       }
     >
-      <Text>
-        One file with every record, recipe, photo and recording. It restores on a phone or in a browser. It
-        holds no passwords and is not encrypted, so keep it somewhere of your own, away from this device.
-      </Text>
+      <EmptyState
+        color="red"
+        title="Your whole journal in one file"
+        message="Every record, recipe, photo and recording, to restore on a phone or in a browser. It holds no passwords and is not encrypted, so keep it somewhere of your own, away from this device."
+      />
       {missing === 0 && <Notice message="The backup holds everything in your journal." />}
       {Boolean(missing) && (
         <Notice

@@ -7,6 +7,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
+import Sprout from 'lucide-react-native/icons/sprout';
 import { type ReactElement, useState } from 'react';
 
 import { countOf } from '@/core/domain/numbers';
@@ -26,6 +27,7 @@ import { SampleNotice } from '../onboarding/sample-notice';
 import { ArchivedNotice } from '../shell/archived-notice';
 import { useReadAhead } from '../shell/read-ahead';
 import { SeasonSwitcher } from '../shell/season-switcher';
+import { useSeasons } from '../shell/standing';
 import { withSeason } from '../shell/with-season';
 import { TabScreen } from '../shell/tab-screen';
 import { useEdit } from '../shell/use-edit';
@@ -47,6 +49,8 @@ const typeOf = (item: GardenItem): string => item.type;
 function Garden({ season }: { season: Season }): ReactElement {
   const regions = useLive(garden, season.id);
   const edit = useEdit(season);
+  const editJournal = useEdit();
+  const finished = useSeasons().every(({ status }) => status === 'archived');
   const { columns } = useRoom();
   const [search, setSearch] = useState('');
   const [showArchived, setShowArchived] = useState(false);
@@ -63,7 +67,7 @@ function Garden({ season }: { season: Season }): ReactElement {
   const empty = search ? (
     <EmptyState title="No plant matches" message="Search looks at labels and variety names in this season." />
   ) : archived > 0 ? (
-    <EmptyState title="Every plant is archived" message="They still count in your yields." />
+    <EmptyState color="red" title="Every plant is archived" message="They still count in your yields." />
   ) : (
     <EmptyState title="Add your first plant" message="Add plants in the order that you walk the garden.">
       <Button label="Paste a list of varieties" icon={ListPlus} onPress={addMany} />
@@ -76,24 +80,33 @@ function Garden({ season }: { season: Season }): ReactElement {
       scroll={false}
       actions={<SeasonSwitcher season={season} />}
       footer={
-        <Row wrap>
+        finished ? (
           <Button
-            grow
-            kind={growing ? 'secondary' : 'primary'}
-            label="Add plant"
-            icon={Plus}
-            onPress={() => edit(() => router.push('/plant/new'))}
+            kind="primary"
+            label="Plan next season"
+            icon={Sprout}
+            onPress={() => editJournal(() => router.push('/new-season'))}
           />
-          {growing && (
+        ) : (
+          <Row wrap>
             <Button
               grow
-              kind="primary"
-              label="Picking round"
-              icon={Footprints}
-              onPress={() => edit(() => router.push('/round'))}
+              kind={growing ? 'secondary' : 'primary'}
+              label="Add plant"
+              icon={Plus}
+              onPress={() => edit(() => router.push('/plant/new'))}
             />
-          )}
-        </Row>
+            {growing && (
+              <Button
+                grow
+                kind="primary"
+                label="Picking round"
+                icon={Footprints}
+                onPress={() => edit(() => router.push('/round'))}
+              />
+            )}
+          </Row>
+        )
       }
     >
       <Row gap="xs" style={{ paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.xs }}>

@@ -60,6 +60,7 @@ export function PlantChecklist({
           kind="quiet"
           label={`${text} in ${item.name}`}
           text={text}
+          style={{ marginTop: space.sm }}
           onPress={() => select(item.plants, !all)}
         />
       </Row>

@@ -116,19 +116,21 @@ export function GrowAgainScreen(): ReactElement {
           rowHeight={300}
           keyExtractor={({ varietyId }) => varietyId}
           ListHeaderComponent={
-            <ListHeader>
-              <Row wrap>
-                <Select
-                  label="Years"
-                  options={[{ value: undefined, label: 'All years' }, ...seasonOptions]}
-                  value={seasonId}
-                  onChange={setSeasonId}
-                />
-                <Select label="Type" options={TYPES} value={type} onChange={setType} />
-                {sortControl}
-              </Row>
-              {sorted.length > 0 && <FlavourPlot contenders={sorted} />}
-            </ListHeader>
+            all.length === 0 && !seasonId ? null : (
+              <ListHeader>
+                <Row wrap>
+                  <Select
+                    label="Years"
+                    options={[{ value: undefined, label: 'All years' }, ...seasonOptions]}
+                    value={seasonId}
+                    onChange={setSeasonId}
+                  />
+                  <Select label="Type" options={TYPES} value={type} onChange={setType} />
+                  {sortControl}
+                </Row>
+                {sorted.length > 0 && <FlavourPlot contenders={sorted} />}
+              </ListHeader>
+            )
           }
           ListEmptyComponent={
             type ? (
@@ -148,10 +150,12 @@ export function GrowAgainScreen(): ReactElement {
             <FigureRow
               item={item}
               figures={figures}
+              spans
               leading={<TomatoMark color={item.fruitColor} size={28} />}
               onPress={() => router.push(`/variety/${item.varietyId}`)}
             >
               <VerdictControls
+                asks
                 key={item.varietyId}
                 varietyId={item.varietyId}
                 name={item.name}

@@ -55,10 +55,13 @@ export function VerdictControls({
   varietyId,
   name,
   verdict,
+  asks,
 }: {
   varietyId: string;
   name: string;
   verdict: Verdict | null;
+  /** Shows the question, where no heading asks it. */
+  asks?: boolean;
 }): ReactElement {
   const run = useRun();
   const edit = useEdit();
@@ -66,6 +69,11 @@ export function VerdictControls({
   return (
     <Column gap="xs">
       <Row wrap>
+        {asks && (
+          <Text variant="label" aria-hidden>
+            Again?
+          </Text>
+        )}
         <Column style={{ flexShrink: 1 }}>
           <ChoiceChips
             label={`Grow ${name} again?`}

@@ -16,7 +16,9 @@ import { withSeasonParam } from '../shell/with-season-param';
 import { EntryCard } from './entry-card';
 
 function SeasonJournal({ season }: { season: Season }): ReactElement {
-  const [search, setSearch] = useState('');
+  // Null until it is first used. From then on the field stays, even while nothing is listed.
+  const [typed, setSearch] = useState<string | null>(null);
+  const search = typed ?? '';
   const [limit, setLimit] = useState(20);
   const entries = useLive(timeline, { seasonId: season.id, search }, limit);
   const edit = useEdit(season);
@@ -42,9 +44,11 @@ function SeasonJournal({ season }: { season: Season }): ReactElement {
           renderItem={({ item }) => <EntryCard entry={item} season={season} />}
           onEndReached={() => entries.length === limit && setLimit(limit * 2)}
           ListHeaderComponent={
-            <ListHeader>
-              <SearchField label="Search the journal" value={search} onChange={setSearch} />
-            </ListHeader>
+            typed !== null || entries.length > 0 ? (
+              <ListHeader>
+                <SearchField label="Search the journal" value={search} onChange={setSearch} />
+              </ListHeader>
+            ) : null
           }
           ListEmptyComponent={
             search ? (

@@ -27,7 +27,7 @@ export function PlantTasting({ plant }: { plant: PlantDetail }): ReactElement {
   }
   return (
     <>
-      <Button label="Score a tomato" icon={Utensils} onPress={() => edit(() => setOpen(true))} />
+      <Button grow label="Score a tomato" icon={Utensils} onPress={() => edit(() => setOpen(true))} />
       {open && (
         <Sheet title={`How does ${plant.varietyName} taste?`} onClose={() => setOpen(false)}>
           <Text tone="muted">From 1, not worth eating, to 10, the best you have had.</Text>

@@ -16,10 +16,19 @@ interface PhotoTileProps {
   owner: MediaOwner;
   name?: string;
   captioned?: boolean;
+  /** Shows it uncropped, in this shape: its width over its height. */
+  aspectRatio?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function PhotoTile({ photo, owner, name = 'Photo', captioned, style }: PhotoTileProps): ReactElement {
+export function PhotoTile({
+  photo,
+  owner,
+  name = 'Photo',
+  captioned,
+  aspectRatio,
+  style,
+}: PhotoTileProps): ReactElement {
   const words = photo.caption ?? formatDate(photo.date);
   const label = [name, photo.uploadState !== 'uploaded' && photo.uploadState, words]
     .filter(Boolean)
@@ -30,7 +39,12 @@ export function PhotoTile({ photo, owner, name = 'Photo', captioned, style }: Ph
       onPress={() => viewPhoto(owner, photo.id)}
       style={[{ justifyContent: 'flex-start' }, style]}
     >
-      <Photo id={photo.id} uploadState={photo.uploadState} />
+      <Photo
+        id={photo.id}
+        uploadState={photo.uploadState}
+        full={aspectRatio !== undefined}
+        style={aspectRatio !== undefined && { aspectRatio }}
+      />
       {captioned && (
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {words}

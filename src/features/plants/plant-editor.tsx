@@ -18,6 +18,7 @@ import { useJournal } from '../shell/services';
 import { useForm } from '../shell/use-form';
 import { useLive } from '../shell/use-live';
 import { withSeason } from '../shell/with-season';
+import { DeathFields } from './death-sheet';
 import { SeedLotField } from './seed-lot-field';
 import { VarietyField } from './variety-field';
 
@@ -100,12 +101,7 @@ function PlantForm({ seasonId, plant }: { seasonId: string; plant: Partial<Plant
           {...form.field('status')}
           onChange={setStatus}
         />
-        {(status === 'died' || (status === 'archived' && plant.died === 1)) && (
-          <>
-            <DateField optional label="Date it died" {...form.field('diedDate')} />
-            <TextField label="Cause" hint="Such as blight, wilt or frost" {...form.field('deathCause')} />
-          </>
-        )}
+        {(status === 'died' || (status === 'archived' && plant.died === 1)) && <DeathFields form={form} />}
         <TextField multiline label="Notes" {...form.field('notes')} />
       </Fold>
     </FormScreen>

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import HeartCrack from 'lucide-react-native/icons/heart-crack';
 import Share from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { deletePlant, setPlantsArchived } from '@/core/commands/plants';
+import { deletePlant } from '@/core/commands/plants';
 import { countOf } from '@/core/domain/numbers';
 import type { PlantDetail } from '@/core/queries/plants';
 import { confirm } from '@/ui/confirm';
@@ -15,11 +14,13 @@ import { Menu } from '@/ui/menu';
 
 import { useEdit } from '../shell/use-edit';
 import { useRun } from '../shell/use-run';
+import { DeathSheet } from './death-sheet';
 
 export function PlantMenu({ plant, harvests }: { plant: PlantDetail; harvests: number }): ReactElement {
   const run = useRun();
   const edit = useEdit(plant.season);
-  const { id, label, archived } = plant;
+  const [markingDead, setMarkingDead] = useState(false);
+  const { id, label } = plant;
 
   async function remove(): Promise<void> {
     const sure = await confirm({
@@ -32,30 +33,26 @@ export function PlantMenu({ plant, harvests }: { plant: PlantDetail; harvests: n
   }
 
   return (
-    <Menu
-      label="Plant actions"
-      items={[
-        {
-          label: `About ${plant.varietyName}`,
-          icon: BookOpen,
-          onPress: () => router.push(`/variety/${plant.varietyId}`),
-        },
-        { label: 'Share', icon: Share, onPress: () => router.push(`/post?plantId=${id}`) },
-        {
-          label: archived ? 'Return to the Garden' : 'Archive',
-          icon: archived ? ArchiveRestore : Archive,
-          onPress: () =>
-            edit(
-              () =>
-                void run(
-                  setPlantsArchived,
-                  { ids: [id], archived: !archived },
-                  `${archived ? 'Returned' : 'Archived'} ${label}`,
-                ),
-            ),
-        },
-        { label: 'Delete', icon: Trash, destructive: true, onPress: () => void remove() },
-      ]}
-    />
+    <>
+      <Menu
+        label="Plant actions"
+        items={[
+          {
+            label: `About ${plant.varietyName}`,
+            icon: BookOpen,
+            onPress: () => router.push(`/variety/${plant.varietyId}`),
+          },
+          { label: 'Share', icon: Share, onPress: () => router.push(`/post?plantId=${id}`) },
+          !plant.died &&
+            !plant.pooled && {
+              label: 'Mark as died',
+              icon: HeartCrack,
+              onPress: () => edit(() => setMarkingDead(true)),
+            },
+          { label: 'Delete', icon: Trash, destructive: true, onPress: () => void remove() },
+        ]}
+      />
+      {markingDead && <DeathSheet plant={plant} onClose={() => setMarkingDead(false)} />}
+    </>
   );
 }

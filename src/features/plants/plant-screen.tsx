@@ -7,7 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { FIRST_HARVESTS, plantStory } from '@/core/queries/plant-story';
 import { BelowFold } from '@/ui/below-fold';
 import { Button, IconButton } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { Column, Columns, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 
 import { TotalsCards } from '../harvests/totals-cards';
@@ -18,6 +18,7 @@ import { ArchivedNotice } from '../shell/archived-notice';
 import { withoutRecord } from '../shell/missing-screen';
 import { useEdit } from '../shell/use-edit';
 import { useLive } from '../shell/use-live';
+import { ArchiveButton } from './archive-button';
 import { PlantFacts } from './plant-facts';
 import { PlantHarvests } from './plant-harvests';
 import { PlantMenu } from './plant-menu';
@@ -32,6 +33,7 @@ export function PlantScreen(): ReactElement | null {
 
   return (
     <Screen
+      wide
       title={plant.label}
       subtitle={[plant.varietyName, plant.regionName, plant.season.name].filter(Boolean).join(' · ')}
       actions={
@@ -66,16 +68,25 @@ export function PlantScreen(): ReactElement | null {
       }
     >
       <ArchivedNotice season={plant.season} />
-      <Column gap="md">
-        <TotalsCards totals={figures} />
-        <PlantFacts plant={plant} figures={figures} />
-        <PlantTasting plant={plant} />
-      </Column>
-      <PlantPhotos plant={plant} photos={photos} />
-      <PlantHarvests harvests={harvests} count={figures.harvests} onShow={setHarvestLimit} />
-      <BelowFold>
-        <PlantTimeline plant={plant} />
-      </BelowFold>
+      <Columns when="wide">
+        <Column gap="xl">
+          <Column gap="md">
+            <TotalsCards totals={figures} />
+            <PlantFacts plant={plant} figures={figures} />
+            <Row wrap>
+              <PlantTasting plant={plant} />
+              <ArchiveButton plant={plant} />
+            </Row>
+          </Column>
+          <PlantPhotos plant={plant} photos={photos} />
+        </Column>
+        <Column gap="xl">
+          <PlantHarvests harvests={harvests} count={figures.harvests} onShow={setHarvestLimit} />
+          <BelowFold>
+            <PlantTimeline plant={plant} />
+          </BelowFold>
+        </Column>
+      </Columns>
     </Screen>
   );
 }

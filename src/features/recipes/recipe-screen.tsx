@@ -11,7 +11,7 @@ import { capitalised } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
-import { PhotoStrip } from '../photos/photo-tile';
+import { PhotoTile } from '../photos/photo-tile';
 import { DeleteButton } from '../shell/delete-button';
 import { withoutRecord } from '../shell/missing-screen';
 import { useJournal } from '../shell/services';
@@ -70,8 +70,16 @@ export function RecipeScreen(): ReactElement | null {
         />
       }
     >
-      <PhotoStrip photos={recipe.media} owner={{ ownerType: 'recipe', ownerId: id }} />
       {recipe.body !== '' && <Text selectable>{recipe.body}</Text>}
+      {/* A photo is often the recipe itself, so it is large enough to cook from. */}
+      {recipe.media.map((photo) => (
+        <PhotoTile
+          key={photo.id}
+          photo={photo}
+          owner={{ ownerType: 'recipe', ownerId: id }}
+          aspectRatio={photo.width && photo.height ? photo.width / photo.height : 1}
+        />
+      ))}
     </Screen>
   );
 }

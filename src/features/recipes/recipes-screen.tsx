@@ -7,6 +7,7 @@ import { type Recipe, recipes } from '@/core/queries/recipes';
 import { Button } from '@/ui/button';
 import { ChoiceChips, wordOptions } from '@/ui/choice';
 import { EmptyState } from '@/ui/empty-state';
+import { useRoom } from '@/ui/layout';
 import { List, ListHeader } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
@@ -19,13 +20,23 @@ import { recipeFacts } from './recipe-screen';
 
 const CATEGORIES = [{ value: null, label: 'All' }, ...wordOptions(RECIPE_CATEGORIES)];
 
+interface Filter {
+  category: Recipe['category'] | null;
+  search: string;
+}
+
+const EVERYTHING: Filter = { category: null, search: '' };
+
 export function RecipesScreen(): ReactElement {
-  const [category, setCategory] = useState<Recipe['category'] | null>(null);
-  const [search, setSearch] = useState('');
+  // Null until it is first used. From then on its controls stay, even while nothing is listed.
+  const [filter, setFilter] = useState<Filter | null>(null);
+  const { category, search } = filter ?? EVERYTHING;
   const shown = useLive(recipes, category, search);
   const edit = useEdit();
+  const { columns } = useRoom();
   return (
     <Screen
+      wide
       title="Recipes"
       scroll={false}
       footer={
@@ -39,12 +50,24 @@ export function RecipesScreen(): ReactElement {
     >
       <List
         data={shown ?? []}
+        columns={columns}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
-          <ListHeader>
-            <SearchField label="Search recipes" value={search} onChange={setSearch} />
-            <ChoiceChips label="Category" options={CATEGORIES} value={category} onChange={setCategory} />
-          </ListHeader>
+          filter || shown?.length ? (
+            <ListHeader>
+              <SearchField
+                label="Search recipes"
+                value={search}
+                onChange={(typed) => setFilter({ category, search: typed })}
+              />
+              <ChoiceChips
+                label="Category"
+                options={CATEGORIES}
+                value={category}
+                onChange={(chosen) => setFilter({ category: chosen, search })}
+              />
+            </ListHeader>
+          ) : null
         }
         ListEmptyComponent={
           shown &&

@@ -12,6 +12,7 @@ import { Column, Columns, Row, useRoom } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { OptionsSheet } from '@/ui/select';
 import { Text } from '@/ui/text';
+import { dismissToast } from '@/ui/toast';
 
 import { PlantPicture } from '../photos/plant-picture';
 import { useWeightUnit } from '../shell/preferences';
@@ -41,6 +42,8 @@ export function PickingScreen({
   const { height } = useWindowDimensions();
   const [jumping, setJumping] = useState(false);
   useEffect(() => keepAwake('round'), []);
+  // An earlier Undo would lie under the thumb, between the keypad and Save.
+  useEffect(() => dismissToast(), []);
   const counting = picking.active === 'fruitCount';
   const skip = (): void => picking.goTo(round.at + 1);
   const steps = (

@@ -7,7 +7,7 @@ import { BelowFold } from '@/ui/below-fold';
 import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { FigureRow } from '@/ui/figure-table';
-import { Column, Row } from '@/ui/layout';
+import { Column, Columns, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 
@@ -59,7 +59,7 @@ export function CompareScreen(): ReactElement {
   });
 
   return (
-    <Screen title="Compare seasons" subtitle="Choose two or three">
+    <Screen wide title="Compare seasons" subtitle="Choose two or three">
       <Row wrap>
         {all.map(({ id, name }) => (
           <Chip key={id} role="checkbox" label={name} checked={ids.includes(id)} onPress={() => toggle(id)} />
@@ -69,26 +69,28 @@ export function CompareScreen(): ReactElement {
         <EmptyState title="Choose another season" message="Two or three seasons are shown side by side." />
       )}
       {ids.length > 1 && compared.length > 1 && (
-        <>
-          <CumulativeChart seasons={compared} />
-          <Column>
-            {totals.map((row) => (
-              <FigureRow
-                key={row.name}
-                item={row}
-                figures={compared.map((season) => ({
-                  label: season.name,
-                  text: () => row.text(season.totals),
-                }))}
-              />
-            ))}
+        <Columns when="wide">
+          <Column gap="xl">
+            <CumulativeChart seasons={compared} />
+            <Column>
+              {totals.map((row) => (
+                <FigureRow
+                  key={row.name}
+                  item={row}
+                  figures={compared.map((season) => ({
+                    label: season.name,
+                    text: () => row.text(season.totals),
+                  }))}
+                />
+              ))}
+            </Column>
           </Column>
           <BelowFold>
             <Section title="Each variety">
               <VarietyRows varieties={varieties} figures={varietyFigures} />
             </Section>
           </BelowFold>
-        </>
+        </Columns>
       )}
     </Screen>
   );

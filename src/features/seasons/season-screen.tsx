@@ -48,7 +48,7 @@ function VarietyTable({ varieties }: { varieties: readonly VarietyInSeason[] }):
   const [sorted, sortControl] = useSorted<VarietyInSeason>(varieties, figures, weight.label);
   return (
     <Section title="Varieties" action={sortControl}>
-      <VarietyRows varieties={sorted} figures={figures} />
+      <VarietyRows spans varieties={sorted} figures={figures} />
     </Section>
   );
 }
@@ -83,10 +83,12 @@ function SeasonDetail({ season }: { season: Season }): ReactElement {
         <Columns when="wide">
           <Column gap="md">
             <TotalsCards totals={figures.totals} />
-            <Text variant="caption" tone="muted">
-              From {countOf(figures.totals.plants, 'plant')} of{' '}
-              {countOf(figures.varieties.length, 'variety', 'varieties')}
-            </Text>
+            {figures.varieties.length > 0 && (
+              <Text variant="caption" tone="muted">
+                From {countOf(figures.totals.plants, 'plant')} of{' '}
+                {countOf(figures.varieties.length, 'variety', 'varieties')}
+              </Text>
+            )}
             <Row wrap>
               {LINKS.map(([label, icon, path]) => (
                 <Chip

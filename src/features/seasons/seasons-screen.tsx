@@ -7,6 +7,7 @@ import { countOf } from '@/core/domain/numbers';
 import { comparedSeasons, seasonsWithTotals } from '@/core/queries/season-figures';
 import { Button } from '@/ui/button';
 import { WeightBars } from '@/ui/charts/weight-bars';
+import { EmptyState } from '@/ui/empty-state';
 import { Column, Columns, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 
@@ -56,6 +57,7 @@ export function SeasonsScreen(): ReactElement {
           {seasons.map(({ id, name, status, totals }) => (
             <ListRow
               key={id}
+              chevron
               title={name}
               detail={[countOf(totals?.plants ?? 0, 'plant'), status === 'archived' && 'Archived']
                 .filter(Boolean)
@@ -66,7 +68,16 @@ export function SeasonsScreen(): ReactElement {
             />
           ))}
         </Column>
-        {bars.length > 1 && <WeightBars title="Weight by season" across="Season" bars={bars} unit={unit} />}
+        {bars.length > 1 ? (
+          <WeightBars title="Weight by season" across="Season" bars={bars} unit={unit} />
+        ) : (
+          seasons.length > 0 && (
+            <EmptyState
+              title="Seasons line up here"
+              message="Open a season for its weeks, awards, gallery and Wrap. Once two have harvests, they are charted side by side."
+            />
+          )
+        )}
       </Columns>
     </TabScreen>
   );

@@ -9,9 +9,11 @@ import { TomatoMark } from '@/ui/tomato-mark';
 export function VarietyRows({
   varieties,
   figures,
+  spans,
 }: {
   varieties: readonly VarietyInSeason[];
   figures: readonly Figure<VarietyInSeason>[];
+  spans?: boolean;
 }): ReactElement {
   return (
     <SomeRows
@@ -21,6 +23,7 @@ export function VarietyRows({
           key={variety.varietyId}
           item={variety}
           figures={figures}
+          spans={spans}
           leading={<TomatoMark color={variety.fruitColor} size={24} />}
           onPress={() => router.push(`/variety/${variety.varietyId}`)}
         />

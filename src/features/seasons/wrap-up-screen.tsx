@@ -13,6 +13,8 @@ import { goBack } from '@/ui/go-back';
 import { Row, useRoom } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 
 import { PlantChecklist } from '../garden/plant-checklist';
 import { AwardList } from '../highlights/highlights-screen';
@@ -21,7 +23,7 @@ import { useLive } from '../shell/use-live';
 import { useRun } from '../shell/use-run';
 import { withSeasonParam } from '../shell/with-season-param';
 
-const STEPS = ['Plants', 'Highlights', 'Preview', 'Share'];
+const STEPS = ['Archive plants', 'Give the awards', 'Preview the Wrap', 'Share the Wrap'];
 
 function WrapUp({ season }: { season: Season }): ReactElement {
   const [step, setStep] = useState(0);
@@ -72,7 +74,7 @@ function WrapUp({ season }: { season: Season }): ReactElement {
           {archiving && <Button grow label="Skip" onPress={next} />}
           <Button
             grow
-            kind="primary"
+            kind={step === STEPS.length - 1 ? 'secondary' : 'primary'}
             label={
               archiving
                 ? `Archive ${countOf(ids.length, 'plant')}`
@@ -89,7 +91,13 @@ function WrapUp({ season }: { season: Season }): ReactElement {
       {step === 0 &&
         regions &&
         (standing.length > 0 ? (
-          <PlantChecklist regions={regions} showArchived={false} selected={ids} onChange={setChosen} />
+          <>
+            <Text tone="muted" style={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}>
+              Archived plants leave the Garden, and stay in all your figures. Untick any that are still
+              growing.
+            </Text>
+            <PlantChecklist regions={regions} showArchived={false} selected={ids} onChange={setChosen} />
+          </>
         ) : (
           <EmptyState
             color="red"

@@ -8,6 +8,7 @@ import { needsGerminationTest, seedYear } from '@/core/domain/seed-age';
 import { type SeedLot, seedLots } from '@/core/queries/seed-lots';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { useRoom } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
@@ -36,10 +37,12 @@ export function SeedLotRow({ lot, ofVariety }: { lot: SeedLot; ofVariety?: boole
 export function SeedBoxScreen(): ReactElement {
   const lots = useLive(seedLots);
   const edit = useEdit();
+  const { columns } = useRoom();
   return (
     <Screen
+      wide
       title="Seed box"
-      subtitle="Oldest first"
+      subtitle={lots?.length ? 'Oldest first' : null}
       scroll={false}
       footer={
         <Button
@@ -53,6 +56,7 @@ export function SeedBoxScreen(): ReactElement {
       {lots && (
         <List
           data={lots}
+          columns={columns}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <SeedLotRow lot={item} />}
           ListEmptyComponent={

@@ -6,7 +6,7 @@ import { WEIGHT_UNITS } from '@/core/domain/weight';
 import { storageUsed } from '@/core/queries/media';
 import { appVersion } from '@/platform/owner';
 import { ChoiceField, wordOptions } from '@/ui/choice';
-import { Column } from '@/ui/layout';
+import { Column, Columns } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -32,52 +32,58 @@ export function SettingsScreen(): ReactElement {
     <ListRow title={title} detail={detail} onPress={() => router.push(path)} />
   );
   return (
-    <Screen title="Settings">
+    <Screen wide title="Settings">
       <SampleNotice />
-      <ChoiceField
-        label="Weight unit"
-        options={WEIGHT_UNITS.map((value) => ({ value, label: value }))}
-        value={weightUnit}
-        onChange={(unit) => setPreferences(journal, { weightUnit: unit })}
-      />
-      <ChoiceField
-        label="Theme"
-        options={wordOptions(['system', 'light', 'dark'] as const)}
-        value={theme}
-        onChange={(chosen) => setPreferences(journal, { theme: chosen })}
-      />
-      <Section title="Your journal">
-        <Column>
-          {!isSample && (
-            <>
-              {link('Subscription', '/subscribe', status)}
-              <SyncRow />
-              <UploadsRow />
-              <BackupRow />
-              {link('Restore a backup', '/restore')}
-              {link('Import a spreadsheet', '/import')}
-            </>
-          )}
-          {link('Export spreadsheets', '/export')}
-          {link('Recently deleted', '/deleted')}
-          {link('What is stored where', '/privacy')}
+      <Columns when="wide">
+        <Column gap="xl">
+          <ChoiceField
+            label="Weight unit"
+            options={WEIGHT_UNITS.map((value) => ({ value, label: value }))}
+            value={weightUnit}
+            onChange={(unit) => setPreferences(journal, { weightUnit: unit })}
+          />
+          <ChoiceField
+            label="Theme"
+            options={wordOptions(['system', 'light', 'dark'] as const)}
+            value={theme}
+            onChange={(chosen) => setPreferences(journal, { theme: chosen })}
+          />
+          <Section title="Your journal">
+            <Column>
+              {!isSample && (
+                <>
+                  {link('Subscription', '/subscribe', status)}
+                  <SyncRow />
+                  <UploadsRow />
+                  <BackupRow />
+                  {link('Restore a backup', '/restore')}
+                  {link('Import a spreadsheet', '/import')}
+                </>
+              )}
+              {link('Export spreadsheets', '/export')}
+              {link('Recently deleted', '/deleted')}
+              {link('What is stored where', '/privacy')}
+            </Column>
+          </Section>
         </Column>
-      </Section>
-      {used && (
-        <Section title="Storage used">
-          <Text>{`Records ${megabytes(used.records)} · Photos ${megabytes(used.photos)} · Audio ${megabytes(used.audio)}`}</Text>
-        </Section>
-      )}
-      <Section title="Accessibility">
-        <Text>
-          Text follows your device’s or browser’s text size. Every control has a name for screen readers, and
-          every chart reads out its figures. Plants can be reordered with arrows as well as by dragging, and
-          the picking round works from a keyboard.
-        </Text>
-      </Section>
-      <Text variant="caption" tone="muted">
-        Tomato Garden Journal {appVersion}
-      </Text>
+        <Column gap="xl">
+          {used && (
+            <Section title="Storage used">
+              <Text>{`Records ${megabytes(used.records)} · Photos ${megabytes(used.photos)} · Audio ${megabytes(used.audio)}`}</Text>
+            </Section>
+          )}
+          <Section title="Accessibility">
+            <Text>
+              Text follows your device’s or browser’s text size. Every control has a name for screen readers,
+              and every chart reads out its figures. Plants can be reordered with arrows as well as by
+              dragging, and the picking round works from a keyboard.
+            </Text>
+          </Section>
+          <Text variant="caption" tone="muted">
+            Tomato Garden Journal {appVersion}
+          </Text>
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { shareFile } from '@/platform/share';
 import { BelowFold } from '@/ui/below-fold';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
-import { Column, Row } from '@/ui/layout';
+import { Column, Row, useRoom } from '@/ui/layout';
 import { radius, space } from '@/ui/tokens';
 
 import { Photo } from '../photos/photo';
@@ -19,6 +19,7 @@ import { INK, PosterContext } from './poster-parts';
 
 const WIDTH = 1080;
 const MARGIN = 64;
+const BESIDE = { flexDirection: 'row' } as const;
 export const INNER_WIDTH = WIDTH - 2 * MARGIN;
 
 interface PosterProps {
@@ -47,9 +48,10 @@ export function Poster({
   const fullSize = useRef<ComponentRef<typeof View>>(null);
   const job = useJob();
   const window = useWindowDimensions();
+  const beside = useRoom().wide && (shareable || photoIds.length > 0);
   const previewUnit = Math.min(
-    (Math.min(window.width, 520) - 2 * space.lg) / WIDTH,
-    Math.max(360, window.height - 300) / height,
+    (Math.min(window.width, beside ? 420 : 520) - 2 * space.lg) / WIDTH,
+    Math.max(360, window.height - (beside ? 170 : 300)) / height,
   );
   const ready = !photoId || uri === null || (uri !== undefined && uri === loadedUri);
 
@@ -75,7 +77,7 @@ export function Poster({
     });
 
   return (
-    <Column gap="md">
+    <Column gap={beside ? 'xl' : 'md'} style={beside && BESIDE}>
       <View
         accessible
         role="img"
@@ -84,27 +86,29 @@ export function Poster({
       >
         {sheet(previewUnit)}
       </View>
-      {shareable && (
-        <JobBar job={job} label="Drawing the picture">
-          <Button kind="primary" label="Share the picture" icon={Share} disabled={!ready} onPress={share} />
-        </JobBar>
-      )}
-      {photoIds.length > 0 && (
-        <Row wrap role="radiogroup" aria-label="Photo">
-          {photoIds.map((id, index) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={`Photo ${index + 1}`}
-              text={String(index + 1)}
-              checked={id === photoId}
-              trailing={<Photo id={id} style={{ width: 36 }} />}
-              onPress={() => setChosen(id)}
-            />
-          ))}
-          <Chip role="radio" label="No photo" checked={!photoId} onPress={() => setChosen(null)} />
-        </Row>
-      )}
+      <Column gap="md" grow={beside}>
+        {shareable && (
+          <JobBar job={job} label="Drawing the picture">
+            <Button kind="primary" label="Share the picture" icon={Share} disabled={!ready} onPress={share} />
+          </JobBar>
+        )}
+        {photoIds.length > 0 && (
+          <Row wrap role="radiogroup" aria-label="Photo">
+            {photoIds.map((id, index) => (
+              <Chip
+                key={id}
+                role="radio"
+                label={`Photo ${index + 1}`}
+                text={String(index + 1)}
+                checked={id === photoId}
+                trailing={<Photo id={id} style={{ width: 36 }} />}
+                onPress={() => setChosen(id)}
+              />
+            ))}
+            <Chip role="radio" label="No photo" checked={!photoId} onPress={() => setChosen(null)} />
+          </Row>
+        )}
+      </Column>
       {shareable && (
         <BelowFold>
           <View aria-hidden style={{ position: 'absolute', top: 0, left: -4 * WIDTH, height: 1 }}>

@@ -37,6 +37,7 @@ export function VarietiesScreen(): ReactElement {
   );
   const { columns } = useRoom();
   const weigh = useWeigh();
+  const none = varieties?.length === 0;
   return (
     <TabScreen
       title="Varieties"
@@ -44,13 +45,15 @@ export function VarietiesScreen(): ReactElement {
       footer={
         <Row wrap>
           <Button grow label="Seed box" icon={Bean} onPress={() => router.push('/seeds')} />
-          <Button
-            grow
-            kind="primary"
-            label="Grow again"
-            icon={Repeat}
-            onPress={() => router.push('/grow-again')}
-          />
+          {!none && (
+            <Button
+              grow
+              kind="primary"
+              label="Grow again"
+              icon={Repeat}
+              onPress={() => router.push('/grow-again')}
+            />
+          )}
         </Row>
       }
     >
@@ -60,14 +63,16 @@ export function VarietiesScreen(): ReactElement {
           columns={columns}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={
-            <ListHeader>
-              <Row wrap>
-                <Column grow style={{ minWidth: 170 }}>
-                  <SearchField label="Search varieties" value={search} onChange={setSearch} />
-                </Column>
-                {sortControl}
-              </Row>
-            </ListHeader>
+            none ? null : (
+              <ListHeader>
+                <Row wrap>
+                  <Column grow style={{ minWidth: 170 }}>
+                    <SearchField label="Search varieties" value={search} onChange={setSearch} />
+                  </Column>
+                  {sortControl}
+                </Row>
+              </ListHeader>
+            )
           }
           ListEmptyComponent={
             search ? (
@@ -76,7 +81,9 @@ export function VarietiesScreen(): ReactElement {
               <EmptyState
                 title="No varieties yet"
                 message="A variety appears here once you add a plant or a seed lot of it."
-              />
+              >
+                <Button label="Go to the Garden" onPress={() => router.navigate('/')} />
+              </EmptyState>
             )
           }
           renderItem={({ item: { id, name, fruitColor, seasons, plants, grams } }) => (

@@ -12,7 +12,7 @@ import { Button, IconButton } from '@/ui/button';
 import { WeightBars } from '@/ui/charts/weight-bars';
 import { capitalised } from '@/ui/choice';
 import { FigureRow, SomeRows } from '@/ui/figure-table';
-import { Column, Row } from '@/ui/layout';
+import { Column, Columns, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Stats } from '@/ui/stats';
@@ -81,6 +81,7 @@ function VarietyDetail({ variety, verdict, lifetime, seasons }: VarietyHistory):
 
   return (
     <Screen
+      wide
       title={name}
       subtitle={lifetime ? `Grown in ${countOf(lifetime.seasons, 'season')}` : null}
       actions={
@@ -94,58 +95,64 @@ function VarietyDetail({ variety, verdict, lifetime, seasons }: VarietyHistory):
         </>
       }
     >
-      <Column gap="md">
-        <Row gap="md">
-          <TomatoMark color={variety.fruitColor} size={64} />
-          <Text tone="muted">
-            {facts.join('\n') || 'Add its colour, type and breeder with the pencil above.'}
-          </Text>
-        </Row>
-        {lifetime && (
-          <Stats
-            stats={[
-              { label: 'Lifetime weight', value: weight.text(lifetime) },
-              { label: 'Average days to maturity', value: maturity.text(lifetime) },
-            ]}
-          />
-        )}
-        {variety.notes && <Text selectable>{variety.notes}</Text>}
-      </Column>
-      <Section title="Grow it again?">
-        <VerdictControls varietyId={id} name={name} verdict={verdict} />
-      </Section>
-      {seasons.length > 0 && (
-        <Section title="By season">
-          {seasons.length > 1 && (
-            <WeightBars
-              title="Weight per plant"
-              across="Season"
-              unit={unit}
-              bars={seasons.map((season) => ({
-                label: season.name.slice(0, 9),
-                grams: season.gramsPerPlant,
-              }))}
-            />
-          )}
-          <BelowFold>
-            <SomeRows
-              items={[...seasons].reverse()}
-              render={(season) => (
-                <FigureRow
-                  key={season.seasonId}
-                  item={season}
-                  figures={[plants, weight, perPlant, fruit, averageFruit, maturity]}
-                  onPress={() => router.push(`/season/${season.seasonId}`)}
+      <Columns when="wide">
+        <Column gap="xl">
+          <Column gap="md">
+            <Row gap="md">
+              <TomatoMark color={variety.fruitColor} size={64} />
+              <Text tone="muted" style={{ flex: 1 }}>
+                {facts.join('\n') || 'Add its colour, type and breeder with the pencil above.'}
+              </Text>
+            </Row>
+            {lifetime && (
+              <Stats
+                stats={[
+                  { label: 'Lifetime weight', value: weight.text(lifetime) },
+                  { label: 'Average days to maturity', value: maturity.text(lifetime) },
+                ]}
+              />
+            )}
+            {variety.notes && <Text selectable>{variety.notes}</Text>}
+          </Column>
+          <Section title="Grow it again?">
+            <VerdictControls varietyId={id} name={name} verdict={verdict} />
+          </Section>
+          {seasons.length > 0 && (
+            <Section title="By season">
+              {seasons.length > 1 && (
+                <WeightBars
+                  title="Weight per plant"
+                  across="Season"
+                  unit={unit}
+                  bars={seasons.map((season) => ({
+                    label: season.name.slice(0, 9),
+                    grams: season.gramsPerPlant,
+                  }))}
                 />
               )}
-            />
+              <BelowFold>
+                <SomeRows
+                  items={[...seasons].reverse()}
+                  render={(season) => (
+                    <FigureRow
+                      key={season.seasonId}
+                      item={season}
+                      figures={[plants, weight, perPlant, fruit, averageFruit, maturity]}
+                      onPress={() => router.push(`/season/${season.seasonId}`)}
+                    />
+                  )}
+                />
+              </BelowFold>
+            </Section>
+          )}
+        </Column>
+        <Column gap="xl">
+          <BelowFold>
+            <SeedInventory varietyId={id} />
+            <VarietyPhotos varietyId={id} />
           </BelowFold>
-        </Section>
-      )}
-      <BelowFold>
-        <SeedInventory varietyId={id} />
-        <VarietyPhotos varietyId={id} />
-      </BelowFold>
+        </Column>
+      </Columns>
     </Screen>
   );
 }

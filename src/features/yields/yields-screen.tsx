@@ -33,26 +33,28 @@ function Yields({ season }: { season: Season }): ReactElement {
   const { columns } = useRoom();
   const shown = useLive(yields, { seasonId: season.id, varietyId }, view, limit);
 
-  const header = shown && (
-    <ListHeader>
-      <TotalsCards totals={shown.totals} />
-      <Row wrap style={{ justifyContent: 'space-between' }}>
-        <Select
-          label="Variety"
-          value={varietyId}
-          onChange={setVarietyId}
-          options={[
-            { value: undefined, label: 'All varieties' },
-            ...shown.varieties.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-        />
-        <Text variant="caption" tone="muted">
-          From {countOf(shown.totals.plants, 'plant')}
-        </Text>
-      </Row>
-      <ChoiceChips label="Show" options={VIEWS} value={view} onChange={setView} />
-    </ListHeader>
-  );
+  // A variety with no harvests keeps the filter, which is the way back to the others.
+  const header =
+    shown && (shown.totals.harvests > 0 || varietyId !== undefined) ? (
+      <ListHeader>
+        <TotalsCards totals={shown.totals} />
+        <Row wrap style={{ justifyContent: 'space-between' }}>
+          <Select
+            label="Variety"
+            value={varietyId}
+            onChange={setVarietyId}
+            options={[
+              { value: undefined, label: 'All varieties' },
+              ...shown.varieties.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+          />
+          <Text variant="caption" tone="muted">
+            From {countOf(shown.totals.plants, 'plant')}
+          </Text>
+        </Row>
+        <ChoiceChips label="Show" options={VIEWS} value={view} onChange={setView} />
+      </ListHeader>
+    ) : null;
 
   const empty = shown?.totals.harvests ? (
     <EmptyState
