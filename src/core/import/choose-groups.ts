@@ -1,7 +1,8 @@
 import { foldName } from '../domain/names';
-import { isBlank, once, textOf } from './cells';
+import { isBlank, once, textOf, wordsOf } from './cells';
 import type { Entry } from './entries';
-import { isPlainTomato, isTomato, isTomatoType, namesCrop } from './vocabulary';
+import type { Cell } from './types';
+import { isCrop, isPlainTomato, isTomato, isTomatoType, namesCrop } from './vocabulary';
 
 export const NO_CROP = 'No crop named';
 
@@ -10,6 +11,8 @@ export interface Group {
   name: string;
   taken: boolean;
 }
+
+const firstWord = (name: Cell | undefined): string | undefined => wordsOf(name).split(' ')[0];
 
 /** Tomatoes are taken where crops are named, and everything where they aren't. */
 export function chooseGroups(
@@ -21,14 +24,19 @@ export function chooseGroups(
   const wanted = only && new Set(only.map(foldName));
   const byCrop = entries.some(({ cells }) => !isBlank(cells.crop));
   const names = byCrop ? [] : [...new Set(entries.map(({ cells }) => cells.variety))];
-  const hasOtherCrops = names.some((name) => namesCrop(name) && !isTomato(name));
+  const others = names.filter((name) => !isTomato(name));
+  // As in "Tomato - Roma" and "Lettuce mix", where each name begins with its crop.
+  const cropsLead = names.map(firstWord).some(isPlainTomato) && others.map(firstWord).some(isCrop);
+  const hasOtherCrops = cropsLead || others.some(namesCrop);
   const namesAreCrops = names.some(isTomato) && (wide || hasOtherCrops);
   // Beside "Tomatoes" and "Beans", an unknown name is a crop. Beside "Cherry tomatoes", it may well be a variety.
   const allAreCrops = byCrop || (hasOtherCrops && names.some(isPlainTomato));
   const tomato = once(
     (name: string) =>
       isTomato(name) ||
-      (allAreCrops ? (wide || !byCrop) && isTomatoType(name) : !namesAreCrops || !namesCrop(name)),
+      (allAreCrops
+        ? (wide || !byCrop) && isTomatoType(name)
+        : !namesAreCrops || !(namesCrop(name) || (cropsLead && isCrop(firstWord(name))))),
   );
   const groups = new Map<string, Group>();
   const taken = entries.flatMap((entry) => {

@@ -43,6 +43,18 @@ test.each<[string, string, Answers, string]>([
     'planted 05-01 Roma x1; planted 05-02 Carbon x1; skips row 3',
   ],
   [
+    'names that each begin with their crop',
+    'Date,Item,Weight (g)\n2026-07-20,Tomato - Roma,500\n2026-07-20,Lettuce mix,80\n2026-07-21,Basil Genovese,20',
+    {},
+    '07-20 Roma 500',
+  ],
+  [
+    'varieties that begin with the name of another crop',
+    'Date,Variety,Weight (g)\n2026-07-20,Roma,500\n2026-07-20,Watermelon Beefsteak,80',
+    {},
+    '07-20 Roma 500; 07-20 Watermelon Beefsteak 80',
+  ],
+  [
     'ditto marks',
     'Date,Variety,Weight (g)\n2026-07-20,Roma,500\n"""",Sungold,100\n2026-07-21,"""",50\nditto,〃,60',
     {},
