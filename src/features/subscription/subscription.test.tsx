@@ -22,6 +22,12 @@ async function startedDaysAgo(days) {
   return { journal, ...(await twoPlants(journal)) };
 }
 
+async function launchAndOpenSheet() {
+  await launch();
+  await tap('Settings');
+  await tap(/^Subscription, /);
+}
+
 test('check 10: after the free year, Add plant opens the subscribe sheet, and plants can be viewed and exported', async () => {
   device.missing.add('ExpoIap');
   await startedDaysAgo(400);
@@ -70,7 +76,7 @@ if (Platform.OS === 'ios')
     const { journal } = await startedDaysAgo(400);
     const [ended, current] = [bought({ expirationDateIOS: Date.now() - 9 * DAY }), bought()];
     device.store.announced = new Set([ended, current]);
-    await launch('/subscribe');
+    await launchAndOpenSheet();
     await see(/^£9\.99 every year/);
     device.store.next = ended;
     await tap('Subscribe');
@@ -102,9 +108,10 @@ test('a subscriber who is offline is not locked out', async () => {
   const { journal } = await startedDaysAgo(400);
   await journal.must(recordSubscription, { store: Platform.OS, subscribedUntil: dateAt(Date.now()) });
   device.store.online = false;
-  await launch('/subscribe');
+  await launchAndOpenSheet();
   await see(/The store could not be reached/);
   await tap('Done');
+  await tap('Back');
   await tap('Add plant');
   expect(await seeLabel('Save plant')).toBeTruthy();
 });

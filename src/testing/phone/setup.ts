@@ -12,4 +12,12 @@ console.error = (message, ...rest) => {
   if (!String(message).includes('not wrapped in act')) logError(message, ...rest);
 };
 
+// A query that ends after its test leaves a minute's timer for its result, which would keep Jest waiting.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+  setInterval,
+  clearTimeout,
+  clearInterval,
+});
+
 afterEach(() => require('@/ui/toast').dismissToast());
