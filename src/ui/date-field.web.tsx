@@ -3,7 +3,7 @@ import { type ReactElement, use } from 'react';
 import type { DateFieldProps } from './date-field';
 import { Field } from './field';
 import { SchemeContext, useColors } from './theme';
-import { radius, space } from './tokens';
+import { radius, space, WEB_SANS } from './tokens';
 
 export function DateField({
   label,
@@ -36,7 +36,7 @@ export function DateField({
           background: colors.card,
           color: colors.ink,
           colorScheme: use(SchemeContext),
-          font: 'min(1rem, 9vw) system-ui, sans-serif',
+          font: `min(1rem, 9vw) ${WEB_SANS}`,
         }}
       />
     </Field>

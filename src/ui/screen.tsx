@@ -48,6 +48,8 @@ export interface ScreenProps {
   scroll?: boolean;
   /** Uses the width of a tablet or a desktop. */
   wide?: boolean;
+  /** The footer spans a wide screen, as a caption does. Otherwise it keeps to the right. */
+  spanningFooter?: boolean;
   /** A tab has no way back, and the tab bar clears the home bar for it. */
   root?: boolean;
   children?: ReactNode;
@@ -65,6 +67,7 @@ export function Screen({
   footer,
   scroll = true,
   wide,
+  spanningFooter,
   root,
   children,
 }: ScreenProps): ReactElement {
@@ -72,6 +75,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const room = useRoom();
   const width = wide ? styles.wide : styles.reading;
+  const inCorner = wide && room.columns > 1 && !spanningFooter;
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: root && room.wide ? 0 : insets.left,
@@ -106,7 +110,7 @@ export function Screen({
         {footer ? (
           <View style={styles.rule}>
             <View style={width}>
-              <View style={[styles.footer, wide && room.columns > 1 && styles.corner]}>{footer}</View>
+              <View style={[styles.footer, inCorner && styles.corner]}>{footer}</View>
             </View>
           </View>
         ) : null}

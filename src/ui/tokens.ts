@@ -61,3 +61,6 @@ export const TARGET = 44;
 /** The widest that a form or a page of reading grows, and the widest that any screen does. */
 export const WIDTH = { reading: 680, wide: 1200 } as const;
 export const SERIF = 'Fraunces';
+
+/** The faces that react-native-web gives to text, for the browser's own elements. */
+export const WEB_SANS = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';

@@ -19,6 +19,8 @@ interface PlantChecklistProps {
   showArchived: boolean;
   selected: readonly string[];
   onChange: (ids: string[]) => void;
+  /** Scrolls away with the plants. */
+  header?: ReactElement;
 }
 
 /** Chooses any number of plants: by search, one by one, or a region in one tap. It fills its parent. */
@@ -27,6 +29,7 @@ export function PlantChecklist({
   showArchived,
   selected,
   onChange,
+  header,
 }: PlantChecklistProps): ReactElement {
   const [search, setSearch] = useState('');
   const chosen = new Set(selected);
@@ -77,6 +80,7 @@ export function PlantChecklist({
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
+        ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState
             title="No plants to select"

@@ -26,7 +26,7 @@ export function PlantsField({
     <Field label="Plants" error={error}>
       <Button
         label={`${names}. Choose plants`}
-        text={names}
+        text={chosen.length > 0 ? names : 'Choose plants'}
         icon={Sprout}
         onPress={() => setChoosing(true)}
       />

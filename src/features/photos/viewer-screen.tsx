@@ -90,6 +90,7 @@ export function ViewerScreen(): ReactElement | null {
           <IconButton label="Delete photo" icon={Trash} onPress={() => void remove(photos, photo)} />
         </>
       }
+      spanningFooter
       footer={
         <Row>
           <IconButton

@@ -91,13 +91,18 @@ function WrapUp({ season }: { season: Season }): ReactElement {
       {step === 0 &&
         regions &&
         (standing.length > 0 ? (
-          <>
-            <Text tone="muted" style={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}>
-              Archived plants leave the Garden, and stay in all your figures. Untick any that are still
-              growing.
-            </Text>
-            <PlantChecklist regions={regions} showArchived={false} selected={ids} onChange={setChosen} />
-          </>
+          <PlantChecklist
+            regions={regions}
+            showArchived={false}
+            selected={ids}
+            onChange={setChosen}
+            header={
+              <Text tone="muted" style={{ paddingTop: space.md }}>
+                Archived plants leave the Garden, and stay in all your figures. Untick any that are still
+                growing.
+              </Text>
+            }
+          />
         ) : (
           <EmptyState
             color="red"

@@ -21,7 +21,8 @@ import { useSubscriptionStatus } from '../subscription/subscribe-screen';
 import { SyncRow } from '../sync/sync-row';
 import { UploadsRow } from '../uploads/uploads-row';
 
-const megabytes = (bytes: number): string => `${formatNumber(bytes / 1e6, 1)} MB`;
+/** Rounded up, so that one small photo doesn't read as none. */
+const megabytes = (bytes: number): string => `${formatNumber(Math.ceil(bytes / 1e5) / 10, 1)} MB`;
 
 export function SettingsScreen(): ReactElement {
   const { journal, isSample } = useServices();

@@ -8,7 +8,7 @@ import { GRAMS_PER, type WeightUnit } from '@/core/domain/weight';
 import { G, Line, Svg, SvgText } from '../svg';
 import { Text } from '../text';
 import { useColors } from '../theme';
-import { space } from '../tokens';
+import { space, WEB_SANS } from '../tokens';
 
 export type Scale = ScaleLinear<number, number>;
 
@@ -17,7 +17,7 @@ const MARGIN = { top: 16, right: 18, bottom: 24, left: 40 };
 
 export const AXIS_FONT = {
   fontSize: 12,
-  fontFamily: Platform.OS === 'web' ? 'system-ui, sans-serif' : undefined,
+  fontFamily: Platform.OS === 'web' ? WEB_SANS : undefined,
 };
 
 /** The unit that keeps an axis of weights in short numbers. */

@@ -49,7 +49,7 @@ export const plant = defineTable(
       labelKey: ({ label }) => foldName(label),
       status: ({ archived, died }): PlantStatus => (archived ? 'archived' : died ? 'died' : 'growing'),
     },
-    indexes: ['seasonId, varietyId', 'varietyId', 'id, varietyId'],
+    indexes: ['seasonId, varietyId', 'varietyId'],
     whenHeld: { archived: true },
   },
 );
