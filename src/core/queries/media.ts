@@ -69,6 +69,9 @@ export async function galleryOwner(db: Db, { ownerType, ownerId }: MediaOwner): 
   return (await queries[ownerType]?.execute(db))?.rows[0] ?? null;
 }
 
+/** How many photos a gallery opens with. */
+export const FIRST_PHOTOS = 60;
+
 /** The latest `limit` photos of a gallery, with whose it is and how many it has. */
 export async function galleryPage(
   db: Db,

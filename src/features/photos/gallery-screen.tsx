@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { addPhotos } from '@/core/commands/media';
 import { countOf } from '@/core/domain/numbers';
-import { galleryPage, type MediaOwner } from '@/core/queries/media';
+import { FIRST_PHOTOS, galleryPage, type MediaOwner } from '@/core/queries/media';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
@@ -20,7 +20,6 @@ import { useRun } from '../shell/use-run';
 import { PhotoTile } from './photo-tile';
 import { usePhotoPicker } from './use-photo-picker';
 
-const FIRST_PAGE = 60;
 const MOST_AT_ONCE = 30;
 const TILE = { paddingVertical: space.xs };
 
@@ -32,7 +31,7 @@ export function openGallery({ ownerType, ownerId }: MediaOwner): void {
 export function GalleryScreen(): ReactElement | null {
   const { ownerType, ownerId } = useLocalSearchParams<Pick<MediaOwner, keyof MediaOwner>>();
   const owner = { ownerType, ownerId };
-  const [limit, setLimit] = useState(FIRST_PAGE);
+  const [limit, setLimit] = useState(FIRST_PHOTOS);
   const page = useLive(galleryPage, owner, limit);
   const edit = useEdit(useSeasonWithId(page?.seasonId));
   const run = useRun();

@@ -1,9 +1,10 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
-import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { UploadState } from '@/core/queries/media';
 import { Icon } from '@/ui/icon';
+import { Picture } from '@/ui/picture';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
@@ -39,15 +40,7 @@ export function Photo({ id, full, uploadState = 'uploaded', style }: PhotoProps)
   const uri = useMediaUri({ id, format: 'jpg', thumbnail: !full });
   return (
     <View style={[styles.frame, !full && styles.thumbnail, style]}>
-      {uri && (
-        <Image
-          aria-hidden
-          source={{ uri }}
-          resizeMode={full ? 'contain' : 'cover'}
-          fadeDuration={0}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {uri && <Picture uri={uri} fit={full ? 'contain' : 'cover'} />}
       {uri === null && <Icon shape={ImageOff} tone="muted" />}
       {uri === null && full && (
         <Text tone="muted" align="center">

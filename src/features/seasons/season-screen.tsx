@@ -11,6 +11,8 @@ import type { ReactElement } from 'react';
 import { formatDate, formatDay, seasonEnd } from '@/core/domain/dates';
 import { countOf } from '@/core/domain/numbers';
 import { everyWeek } from '@/core/domain/weeks';
+import { awardStanding } from '@/core/queries/highlights';
+import { FIRST_PHOTOS, galleryPage } from '@/core/queries/media';
 import { seasonFigures, type VarietyInSeason } from '@/core/queries/season-figures';
 import type { Season } from '@/core/queries/seasons';
 import { BelowFold } from '@/ui/below-fold';
@@ -27,6 +29,7 @@ import { Text } from '@/ui/text';
 import { TotalsCards } from '../harvests/totals-cards';
 import { ArchivedNotice } from '../shell/archived-notice';
 import { useWeigh, useWeightUnit } from '../shell/preferences';
+import { useReadAhead } from '../shell/read-ahead';
 import { useLive } from '../shell/use-live';
 import { withSeasonParam } from '../shell/with-season-param';
 import { usePerformanceFigures } from './performance-figures';
@@ -55,6 +58,8 @@ function VarietyTable({ varieties }: { varieties: readonly VarietyInSeason[] }):
 
 function SeasonDetail({ season }: { season: Season }): ReactElement {
   const figures = useLive(seasonFigures, season.id);
+  useReadAhead(awardStanding, season.id);
+  useReadAhead(galleryPage, { ownerType: 'season', ownerId: season.id }, FIRST_PHOTOS);
   const unit = useWeightUnit();
   const weigh = useWeigh();
   const bars = everyWeek(figures?.weeks ?? []).map(({ monday, grams }) => ({
