@@ -21,7 +21,7 @@ const MOST_NAMED = 4;
 export function namePlants(labels: readonly string[]): string {
   const more = labels.length - MOST_NAMED;
   return labels.length === 0
-    ? 'The garden as a whole'
+    ? 'No plant'
     : labels.slice(0, MOST_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 

@@ -1,5 +1,6 @@
+import { useFocusEffect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { useRoom } from '@/ui/layout';
 
@@ -13,12 +14,15 @@ const DRAW_NEXT_TAB_MS = 60;
 function SeasonTabs(): ReactElement {
   const { wide } = useRoom();
   // The tabs behind are drawn one by one while the grower looks at the first, so that a tap only uncovers one.
+  // That waits while another screen covers them.
   const [drawn, setDrawn] = useState(0);
-  useEffect(() => {
-    if (drawn === TABS.length - 1) return;
-    const timer = setTimeout(() => setDrawn(drawn + 1), DRAW_NEXT_TAB_MS);
-    return () => clearTimeout(timer);
-  }, [drawn]);
+  useFocusEffect(
+    useCallback(() => {
+      if (drawn === TABS.length - 1) return;
+      const timer = setTimeout(() => setDrawn(drawn + 1), DRAW_NEXT_TAB_MS);
+      return () => clearTimeout(timer);
+    }, [drawn]),
+  );
   return (
     <Tabs
       screenLayout={sceneLayout}
