@@ -84,6 +84,26 @@ test('a round works from the keyboard in pounds, asks about a slipped digit and 
   await expect(field(page, 'Harvests: 3')).toBeVisible();
 });
 
+test('keys that are pressed during a save go to the next plant', async ({ page }) => {
+  await seed(page, (journal) => journal.season());
+  await tap(page, 'Paste a list of varieties');
+  await field(page, 'Varieties').fill('Sungold x 5');
+  await tap(page, 'Add 5 plants');
+  await tap(page, 'Picking round');
+  await tap(page, /^Whole garden/);
+  await expect(field(page, 'Fruit')).toBeFocused();
+  // The third plant is skipped.
+  await page.keyboard.type('11\n110\n12\n120\n\n13\n130');
+  await expect(field(page, 'Weight (g)')).toHaveValue('130');
+  await page.evaluate(() => {
+    for (const label of ['Save and next', '1', '4'])
+      document.querySelector(`[role=button][aria-label="${label}"]`).click();
+  });
+  await expect(text(page, 'Plant 5 of 5')).toBeVisible();
+  await expect(field(page, 'Fruit')).toHaveValue('14');
+  await expect(text(page, 'So far 360 g, 36 fruit')).toBeVisible();
+});
+
 test('a round starts with no earlier Undo under the thumb', async ({ page }) => {
   await seed(page, twoPlants);
   await tap(page, /^A1, /);

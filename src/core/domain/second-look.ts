@@ -5,11 +5,16 @@ const LEAST_HARVESTS = 2;
 /** Outside this range, in grams, one tomato of any variety is a surprise. */
 const ANY_TOMATO = { min: 1, max: 1800 };
 
+export interface OddWeight {
+  eachG: number;
+  usualG: number | null;
+}
+
 /** The weight of one fruit in this harvest, if it is wildly off for its variety. Otherwise null. */
 export function oddFruitWeight(
   harvest: { fruitCount: number | null; totalWeightG: number | null },
   variety: { harvests: number; averageFruitG: number | null },
-): { eachG: number; usualG: number | null } | null {
+): OddWeight | null {
   if (!harvest.fruitCount || !harvest.totalWeightG) return null;
   const eachG = harvest.totalWeightG / harvest.fruitCount;
   const usualG = variety.harvests >= LEAST_HARVESTS ? variety.averageFruitG : null;

@@ -45,7 +45,6 @@ export function PickingScreen({
   // An earlier Undo would lie under the thumb, between the keypad and Save.
   useEffect(() => dismissToast(), []);
   const counting = picking.active === 'fruitCount';
-  const skip = (): void => picking.goTo(round.at + 1);
   const steps = (
     <Row wrap>
       <Button
@@ -54,9 +53,9 @@ export function PickingScreen({
         text="Previous"
         icon={ChevronLeft}
         disabled={round.at === 0}
-        onPress={() => picking.goTo(round.at - 1)}
+        onPress={() => picking.move(-1)}
       />
-      <Button grow label="Skip" icon={ChevronRight} onPress={skip} />
+      <Button grow label="Skip" icon={ChevronRight} onPress={() => picking.move(1)} />
     </Row>
   );
 
@@ -98,7 +97,7 @@ export function PickingScreen({
             {...picking}
             onActivate={picking.activate}
             onChange={picking.type}
-            onEnter={counting && !picking.typed.fruitCount ? skip : picking.advance}
+            onEnter={picking.enter}
           />
         </Column>
         <Column gap="md" style={{ minHeight: Math.max(216, Math.min(400, height - 480)) }}>

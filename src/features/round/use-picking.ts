@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { pickPlant } from '@/core/commands/round';
-import { oddFruitWeight } from '@/core/domain/second-look';
+import { oddFruitWeight, type OddWeight } from '@/core/domain/second-look';
 import { totals } from '@/core/queries/figures';
 import type { GardenPlant } from '@/core/queries/garden';
 import type { Round, Typed } from '@/core/queries/round';
@@ -19,6 +19,7 @@ import { confirmDiscard } from '../shell/use-form';
 import type { Line } from './figure-lines';
 import { ERASE } from './keypad';
 import { figuresOf, NOTHING_TYPED, typedOf, withoutLastKey } from './typed-figures';
+import { useTypeAhead } from './use-type-ahead';
 
 export interface PickingProps {
   round: Round;
@@ -39,6 +40,10 @@ interface Picking {
   press(key: string): void;
   /** From the count to the weight, and from there to saving. */
   advance(): void;
+  /** As `advance`, but it skips a plant with no count. */
+  enter(): void;
+  /** Goes on or back by some plants. */
+  move(by: number): void;
   goTo(at: number): void;
 }
 
@@ -53,7 +58,6 @@ export function usePicking({ round, plant, harvest, onChange, onSaved }: Picking
   const variety = { varietyId: plant.varietyId };
   useReadAhead(totals, variety);
   useRehearsal(plant.id);
-  const saving = useRef(false);
   const typed = round.typed ?? (harvest ? typedOf(harvest, unit) : NOTHING_TYPED);
   const active = cursor.line;
   const focus = (line: Line): void => setCursor({ at: round.at, line, request: cursor.request + 1 });
@@ -64,40 +68,33 @@ export function usePicking({ round, plant, harvest, onChange, onSaved }: Picking
   useEffect(() => announce(`${plant.label}, ${plant.varietyName}`), [plant.label, plant.varietyName]);
 
   function type(line: Line, text: string): void {
-    // A key pressed now would be stored with the round as it was before this save.
-    if (saving.current) return;
     setError(null);
     onChange({ ...round, typed: { ...typed, [line]: text } });
   }
 
-  // The keypad gets one function for good, so that it isn't drawn again at each digit.
-  const latestPress = useRef((_key: string) => {});
-  useLayoutEffect(() => {
-    latestPress.current = (key) =>
-      type(active, key === ERASE ? withoutLastKey(typed[active]) : typed[active] + key);
-  });
-  const press = useCallback((key: string) => latestPress.current(key), []);
-
-  async function passesSecondLook(): Promise<boolean> {
-    const odd = oddFruitWeight(figuresOf(typed, unit), await read(totals, variety));
-    if (!odd) return true;
-    const usually =
-      odd.usualG === null ? '' : ` Your ${plant.varietyName} is usually about ${weigh(odd.usualG)}.`;
+  function secondLook({ eachG, usualG }: OddWeight): Promise<boolean> {
+    const usually = usualG === null ? '' : ` Your ${plant.varietyName} is usually about ${weigh(usualG)}.`;
     return confirm({
       title: 'Is that weight right?',
-      message: `That makes ${weigh(odd.eachG)} a fruit.${usually}`,
+      message: `That makes ${weigh(eachG)} a fruit.${usually}`,
       confirmLabel: 'Save it',
       cancelLabel: 'Let me fix it',
     });
   }
 
-  async function save(): Promise<void> {
-    if (harvest && !round.typed) return onChange({ ...round, at: round.at + 1 });
-    if (!(await passesSecondLook())) return focus('totalWeightG');
-    const outcome = await journal.run(pickPlant, { round, figures: figuresOf(typed, unit) });
+  /** True when it went on to the next plant with no question or refusal. */
+  async function save(): Promise<boolean> {
+    const figures = figuresOf(typed, unit);
+    const odd = oddFruitWeight(figures, await read(totals, variety));
+    if (odd && !(await secondLook(odd))) {
+      focus('totalWeightG');
+      return false;
+    }
+    const outcome = await journal.run(pickPlant, { round, figures });
     if (outcome.ok) {
       haptics.saved();
-      return onSaved(outcome.value.round, outcome.value.record);
+      onSaved(outcome.value.round, outcome.value.record);
+      return !odd;
     }
     const { kind, message, fields = {} } = outcome.refusal;
     const line = Object.keys(fields).find((name) => name in typed) as Line | undefined;
@@ -105,25 +102,44 @@ export function usePicking({ round, plant, harvest, onChange, onSaved }: Picking
     announce(message);
     if (line) focus(line);
     if (kind === 'accessClosed') router.push('/subscribe');
+    return false;
   }
+
+  function goTo(at: number): void {
+    const leave = (): void => onChange({ ...round, at, typed: null });
+    if (!Object.values(round.typed ?? {}).some(Boolean)) return leave();
+    void confirmDiscard().then((discard) => discard && leave());
+  }
+
+  function advance(): Promise<boolean> | void {
+    if (active === 'fruitCount') return focus(typed.fruitCount ? 'totalWeightG' : 'fruitCount');
+    return harvest && !round.typed ? goTo(round.at + 1) : save();
+  }
+
+  const { act, isBehind } = useTypeAhead({
+    advance,
+    goTo,
+    move: (by: number) => goTo(round.at + by),
+    enter: () => (active === 'fruitCount' && !typed.fruitCount ? goTo(round.at + 1) : advance()),
+    press: (key: string) => type(active, key === ERASE ? withoutLastKey(typed[active]) : typed[active] + key),
+  });
+  const press = useCallback((key: string) => act((now) => now.press(key)), [act]);
 
   return {
     typed,
     active,
     focusRequest: cursor.request,
     error,
-    type,
     press,
+    type(line, text) {
+      if (!isBehind()) return type(line, text);
+      // The field still shows what is being saved, so only the change to it counts.
+      press(text.startsWith(typed[line]) ? text.slice(typed[line].length) : ERASE);
+    },
     activate: (line) => setCursor((current) => (current.line === line ? current : { ...current, line })),
-    advance() {
-      if (active === 'fruitCount') return typed.fruitCount ? focus('totalWeightG') : focus('fruitCount');
-      if (saving.current) return;
-      saving.current = true;
-      void save().finally(() => (saving.current = false));
-    },
-    async goTo(at) {
-      const unsaved = Object.values(round.typed ?? {}).some(Boolean);
-      if (!unsaved || (await confirmDiscard())) onChange({ ...round, at, typed: null });
-    },
+    advance: () => act((now) => now.advance()),
+    enter: () => act((now) => now.enter()),
+    move: (by) => act((now) => now.move(by)),
+    goTo: (at) => act((now) => now.goTo(at)),
   };
 }
