@@ -97,6 +97,11 @@ module.exports = defineConfig([
         ),
         notOnHermes('groupBy', 'Object'),
         notOnHermes('groupBy', 'Map'),
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use navigate, so that a double tap opens one screen.',
+        },
       ],
     },
   },

@@ -108,6 +108,13 @@ test('a plant is marked as died from its page, and the round leaves it out', asy
   await expect(button(page, 'Whole garden, 2 plants')).toBeVisible();
 });
 
+test('a double tap on a plant opens it once', async ({ page }) => {
+  await seed(page, threePlants);
+  await button(page, /^A1, /).evaluate((row) => [row.click(), row.click()]);
+  await tap(page, 'Back');
+  await expect(button(page, 'Log harvest for A1')).toBeVisible();
+});
+
 test('an empty tab says what to do next, and offers nothing to filter', async ({ page }) => {
   await seed(page, (journal) => journal.season());
   await openTab(page, 'Yields');

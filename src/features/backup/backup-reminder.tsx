@@ -27,7 +27,7 @@ function Reminder({ since }: { since: string }): ReactElement | null {
   return (
     <Notice message="Your journal has been neither synced nor backed up for 30 days.">
       <Row wrap>
-        <Button label="Make a backup" onPress={() => router.push('/backup')} />
+        <Button label="Make a backup" onPress={() => router.navigate('/backup')} />
         <Button kind="quiet" label="Not now" onPress={snooze} />
       </Row>
     </Notice>

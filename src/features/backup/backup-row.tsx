@@ -13,7 +13,7 @@ export function BackupRow(): ReactElement {
     <ListRow
       title="Make a backup"
       detail={madeAt ? `Last made ${formatMoment(madeAt)}` : 'One file with everything'}
-      onPress={() => router.push('/backup')}
+      onPress={() => router.navigate('/backup')}
     />
   );
 }

@@ -61,7 +61,7 @@ function Garden({ season }: { season: Season }): ReactElement {
   const archived = plants.filter((plant) => plant.status === 'archived').length;
   const growing = plants.some((plant) => plant.status === 'growing' && !plant.pooled);
   const archivedLabel = `${showArchived ? 'Hide' : 'Show'} ${countOf(archived, 'archived plant')}`;
-  const addMany = (): void => edit(() => router.push('/plant/many'));
+  const addMany = (): void => edit(() => router.navigate('/plant/many'));
   const toggleArchived = (): void => setShowArchived(!showArchived);
 
   const empty = search ? (
@@ -85,7 +85,7 @@ function Garden({ season }: { season: Season }): ReactElement {
             kind="primary"
             label="Plan next season"
             icon={Sprout}
-            onPress={() => editJournal(() => router.push('/new-season'))}
+            onPress={() => editJournal(() => router.navigate('/new-season'))}
           />
         ) : (
           <Row wrap>
@@ -94,7 +94,7 @@ function Garden({ season }: { season: Season }): ReactElement {
               kind={growing ? 'secondary' : 'primary'}
               label="Add plant"
               icon={Plus}
-              onPress={() => edit(() => router.push('/plant/new'))}
+              onPress={() => edit(() => router.navigate('/plant/new'))}
             />
             {growing && (
               <Button
@@ -102,7 +102,7 @@ function Garden({ season }: { season: Season }): ReactElement {
                 kind="primary"
                 label="Picking round"
                 icon={Footprints}
-                onPress={() => edit(() => router.push('/round'))}
+                onPress={() => edit(() => router.navigate('/round'))}
               />
             )}
           </Row>
@@ -116,7 +116,7 @@ function Garden({ season }: { season: Season }): ReactElement {
         <IconButton
           label="Season journal"
           icon={NotebookPen}
-          onPress={() => router.push(`/journal?seasonId=${season.id}`)}
+          onPress={() => router.navigate(`/journal?seasonId=${season.id}`)}
         />
         <Menu
           label="Garden actions"
@@ -125,14 +125,14 @@ function Garden({ season }: { season: Season }): ReactElement {
             plants.length > 0 && {
               label: 'Select plants',
               icon: ListChecks,
-              onPress: () => edit(() => router.push(`/select?archived=${showArchived}`)),
+              onPress: () => edit(() => router.navigate(`/select?archived=${showArchived}`)),
             },
             plants.length > 0 && {
               label: 'Reorder plants',
               icon: ArrowUpDown,
-              onPress: () => edit(() => router.push('/reorder')),
+              onPress: () => edit(() => router.navigate('/reorder')),
             },
-            { label: 'Manage regions', icon: Fence, onPress: () => router.push('/regions') },
+            { label: 'Manage regions', icon: Fence, onPress: () => router.navigate('/regions') },
             archived > 0 && { label: archivedLabel, icon: Archive, onPress: toggleArchived },
           ]}
         />

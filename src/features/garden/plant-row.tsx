@@ -20,7 +20,7 @@ export const PlantRow = memo(function PlantRow({ plant }: { plant: GardenPlant }
   const read = useReader();
   async function open(): Promise<void> {
     await briefly(read(plantStory, plant.id, FIRST_HARVESTS));
-    router.push(`/plant/${plant.id}`);
+    router.navigate(`/plant/${plant.id}`);
   }
   return (
     <ListRow
@@ -29,13 +29,13 @@ export const PlantRow = memo(function PlantRow({ plant }: { plant: GardenPlant }
       value={plant.harvests ? weigh(plant.grams) : null}
       leading={<PlantPicture photoId={plant.photoId} fruitColor={plant.fruitColor} />}
       onPress={() => void open()}
-      onLongPress={() => edit(() => router.push('/reorder'))}
+      onLongPress={() => edit(() => router.navigate('/reorder'))}
       trailing={
         <IconButton
           washed
           label={`Log harvest for ${plant.label}`}
           icon={ShoppingBasket}
-          onPress={() => edit(() => router.push(`/harvest/new?plantId=${plant.id}`))}
+          onPress={() => edit(() => router.navigate(`/harvest/new?plantId=${plant.id}`))}
         />
       }
     />

@@ -106,7 +106,7 @@ export function GrowAgainScreen(): ReactElement {
           kind="primary"
           label="Plan next season"
           icon={Sprout}
-          onPress={() => edit(() => router.push('/new-season'))}
+          onPress={() => edit(() => router.navigate('/new-season'))}
         />
       }
     >
@@ -152,7 +152,7 @@ export function GrowAgainScreen(): ReactElement {
               figures={figures}
               spans
               leading={<TomatoMark color={item.fruitColor} size={28} />}
-              onPress={() => router.push(`/variety/${item.varietyId}`)}
+              onPress={() => router.navigate(`/variety/${item.varietyId}`)}
             >
               <VerdictControls
                 asks

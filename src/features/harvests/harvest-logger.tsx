@@ -74,7 +74,7 @@ function HarvestForm({ plant, harvest }: { plant: PlantDetail; harvest?: LoggedH
             <IconButton
               label="Share harvest"
               icon={Share}
-              onPress={() => router.push(`/post?harvestId=${harvest.id}`)}
+              onPress={() => router.navigate(`/post?harvestId=${harvest.id}`)}
             />
             <DeleteButton what="harvest" command={deleteHarvest} id={harvest.id} form={form} />
           </>

@@ -32,7 +32,7 @@ export const HarvestRow = memo(function HarvestRow({
       value={totalWeightG === null ? 'Not weighed' : weigh(totalWeightG)}
       valueDetail={fruitCount === null ? null : countOf(fruitCount, 'fruit', 'fruit')}
       leading={!ofPlant && <TomatoMark color={harvest.fruitColor} size={32} />}
-      onPress={() => router.push(`/harvest/${harvest.id}`)}
+      onPress={() => router.navigate(`/harvest/${harvest.id}`)}
     />
   );
 });

@@ -78,7 +78,7 @@ export function AwardList({ season }: { season: Season }): ReactElement | null {
                 />
               )
             }
-            onPress={() => edit(() => router.push(`/award?seasonId=${season.id}&award=${award}`))}
+            onPress={() => edit(() => router.navigate(`/award?seasonId=${season.id}&award=${award}`))}
           />
         );
       })}

@@ -57,7 +57,7 @@ export const EntryCard = memo(function EntryCard({
           label={`Edit the entry of ${date}`}
           icon={Pencil}
           tone="muted"
-          onPress={() => edit(() => router.push(`/journal/write?id=${entry.id}`))}
+          onPress={() => edit(() => router.navigate(`/journal/write?id=${entry.id}`))}
         />
       </Row>
       {entry.text !== '' && <Text selectable>{entry.text}</Text>}

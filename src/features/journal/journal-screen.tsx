@@ -32,7 +32,7 @@ function SeasonJournal({ season }: { season: Season }): ReactElement {
           kind="primary"
           label="Add journal entry"
           icon={NotebookPen}
-          onPress={() => edit(() => router.push(`/journal/write?seasonId=${season.id}`))}
+          onPress={() => edit(() => router.navigate(`/journal/write?seasonId=${season.id}`))}
         />
       }
     >

@@ -61,19 +61,19 @@ export function OnboardingScreen(): ReactElement {
               title="Import a spreadsheet"
               detail="Harvests, plantings or seeds"
               leading={<Icon shape={FileSpreadsheet} />}
-              onPress={() => router.push('/import')}
+              onPress={() => router.navigate('/import')}
             />
             <ListRow
               title="Restore a backup"
               detail="From this app, on any device"
               leading={<Icon shape={ArchiveRestore} />}
-              onPress={() => router.push('/restore')}
+              onPress={() => router.navigate('/restore')}
             />
             <ListRow
               title="Connect your cloud"
               detail="Join the journal on your other device"
               leading={<Icon shape={Cloud} />}
-              onPress={() => router.push('/sync')}
+              onPress={() => router.navigate('/sync')}
             />
           </Column>
         </Section>

@@ -24,7 +24,7 @@ const MOST_AT_ONCE = 30;
 const TILE = { paddingVertical: space.xs };
 
 export function openGallery({ ownerType, ownerId }: MediaOwner): void {
-  router.push(`/gallery?ownerType=${ownerType}&ownerId=${ownerId}`);
+  router.navigate(`/gallery?ownerType=${ownerType}&ownerId=${ownerId}`);
 }
 
 /** The gallery of a plant, a season or a variety. */

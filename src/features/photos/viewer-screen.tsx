@@ -29,7 +29,7 @@ import { useRun } from '../shell/use-run';
 import { Photo } from './photo';
 
 export function viewPhoto({ ownerType, ownerId }: MediaOwner, id: string): void {
-  router.push(`/photo?ownerType=${ownerType}&ownerId=${ownerId}&id=${id}`);
+  router.navigate(`/photo?ownerType=${ownerType}&ownerId=${ownerId}&id=${id}`);
 }
 
 function CaptionSheet({ photo, onClose }: { photo: GalleryPhoto; onClose: () => void }): ReactElement {

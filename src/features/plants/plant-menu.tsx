@@ -40,9 +40,9 @@ export function PlantMenu({ plant, harvests }: { plant: PlantDetail; harvests: n
           {
             label: `About ${plant.varietyName}`,
             icon: BookOpen,
-            onPress: () => router.push(`/variety/${plant.varietyId}`),
+            onPress: () => router.navigate(`/variety/${plant.varietyId}`),
           },
-          { label: 'Share', icon: Share, onPress: () => router.push(`/post?plantId=${id}`) },
+          { label: 'Share', icon: Share, onPress: () => router.navigate(`/post?plantId=${id}`) },
           !plant.died &&
             !plant.pooled && {
               label: 'Mark as died',

@@ -41,7 +41,7 @@ export function PlantScreen(): ReactElement | null {
           <IconButton
             label="Edit plant"
             icon={Pencil}
-            onPress={() => edit(() => router.push(`/plant/${id}/edit`))}
+            onPress={() => edit(() => router.navigate(`/plant/${id}/edit`))}
           />
           <PlantMenu plant={plant} harvests={figures.harvests} />
         </>
@@ -54,7 +54,7 @@ export function PlantScreen(): ReactElement | null {
             text="Journal entry"
             icon={NotebookPen}
             onPress={() =>
-              edit(() => router.push(`/journal/write?seasonId=${plant.seasonId}&plantIds=${id}`))
+              edit(() => router.navigate(`/journal/write?seasonId=${plant.seasonId}&plantIds=${id}`))
             }
           />
           <Button
@@ -62,7 +62,7 @@ export function PlantScreen(): ReactElement | null {
             kind="primary"
             label="Log harvest"
             icon={ShoppingBasket}
-            onPress={() => edit(() => router.push(`/harvest/new?plantId=${id}`))}
+            onPress={() => edit(() => router.navigate(`/harvest/new?plantId=${id}`))}
           />
         </Row>
       }

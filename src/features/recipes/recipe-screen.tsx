@@ -47,7 +47,7 @@ export function RecipeScreen(): ReactElement | null {
           <IconButton
             label="Edit recipe"
             icon={Pencil}
-            onPress={() => edit(() => router.push(`/recipe/edit?id=${id}`))}
+            onPress={() => edit(() => router.navigate(`/recipe/edit?id=${id}`))}
           />
           <DeleteButton what="recipe" command={deleteRecipe} id={id} />
         </>

@@ -44,7 +44,7 @@ export function RecipesScreen(): ReactElement {
           kind="primary"
           label="Add recipe"
           icon={Plus}
-          onPress={() => edit(() => router.push('/recipe/edit'))}
+          onPress={() => edit(() => router.navigate('/recipe/edit'))}
         />
       }
     >
@@ -82,7 +82,7 @@ export function RecipesScreen(): ReactElement {
             title={item.title}
             detail={recipeFacts(item)}
             leading={<PlantPicture photoId={item.photoId} fruitColor={null} />}
-            onPress={() => router.push(`/recipe/${item.id}`)}
+            onPress={() => router.navigate(`/recipe/${item.id}`)}
           />
         )}
       />

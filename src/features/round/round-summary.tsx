@@ -58,7 +58,7 @@ export function RoundSummary({
               label="Share the day’s picking"
               text="Share"
               icon={Share}
-              onPress={() => router.push(`/post?seasonId=${round.seasonId}&date=${round.date}`)}
+              onPress={() => router.navigate(`/post?seasonId=${round.seasonId}&date=${round.date}`)}
             />
           )}
           <Button grow kind="primary" label="Done" onPress={onDone} />

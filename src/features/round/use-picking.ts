@@ -101,7 +101,7 @@ export function usePicking({ round, plant, harvest, onChange, onSaved }: Picking
     setError({ line, message });
     announce(message);
     if (line) focus(line);
-    if (kind === 'accessClosed') router.push('/subscribe');
+    if (kind === 'accessClosed') router.navigate('/subscribe');
     return false;
   }
 

@@ -47,7 +47,7 @@ export function SeasonMenu({ season }: { season: Season }): ReactElement {
         {
           label: 'Edit name and dates',
           icon: Pencil,
-          onPress: () => edit(() => router.push(`/season/${id}/edit`)),
+          onPress: () => edit(() => router.navigate(`/season/${id}/edit`)),
         },
         status === 'active' && {
           label: 'Archive season',

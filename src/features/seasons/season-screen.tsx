@@ -78,7 +78,7 @@ function SeasonDetail({ season }: { season: Season }): ReactElement {
             kind="primary"
             label="Wrap-up guide"
             icon={ListChecks}
-            onPress={() => router.push(`/wrap-up?seasonId=${season.id}`)}
+            onPress={() => router.navigate(`/wrap-up?seasonId=${season.id}`)}
           />
         )
       }
@@ -100,7 +100,7 @@ function SeasonDetail({ season }: { season: Season }): ReactElement {
                   key={label}
                   label={label}
                   leading={<Icon shape={icon} tone="leaf" size={18} />}
-                  onPress={() => router.push(`${path}${season.id}`)}
+                  onPress={() => router.navigate(`${path}${season.id}`)}
                 />
               ))}
             </Row>

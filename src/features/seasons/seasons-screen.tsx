@@ -38,7 +38,7 @@ export function SeasonsScreen(): ReactElement {
               label="Compare seasons"
               text="Compare"
               icon={Columns3}
-              onPress={() => router.push('/compare')}
+              onPress={() => router.navigate('/compare')}
             />
           )}
           <Button
@@ -47,7 +47,7 @@ export function SeasonsScreen(): ReactElement {
             label="Start a new season"
             text="New season"
             icon={Plus}
-            onPress={() => edit(() => router.push('/new-season'))}
+            onPress={() => edit(() => router.navigate('/new-season'))}
           />
         </Row>
       }
@@ -64,7 +64,7 @@ export function SeasonsScreen(): ReactElement {
                 .join(' · ')}
               value={weigh(totals ? totals.grams : 0)}
               valueDetail={countOf(totals?.harvests ?? 0, 'harvest')}
-              onPress={() => router.push(`/season/${id}`)}
+              onPress={() => router.navigate(`/season/${id}`)}
             />
           ))}
         </Column>

@@ -25,7 +25,7 @@ export function VarietyRows({
           figures={figures}
           spans={spans}
           leading={<TomatoMark color={variety.fruitColor} size={24} />}
-          onPress={() => router.push(`/variety/${variety.varietyId}`)}
+          onPress={() => router.navigate(`/variety/${variety.varietyId}`)}
         />
       )}
     />

@@ -113,7 +113,7 @@ function WrapUp({ season }: { season: Season }): ReactElement {
       {step === 1 && (
         <>
           <Notice message="While the season is fresh, decide which varieties come back.">
-            <Button label="Grow again" onPress={() => router.push(`/grow-again?seasonId=${season.id}`)} />
+            <Button label="Grow again" onPress={() => router.navigate(`/grow-again?seasonId=${season.id}`)} />
           </Notice>
           <AwardList season={season} />
         </>

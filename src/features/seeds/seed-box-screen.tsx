@@ -29,7 +29,7 @@ export function SeedLotRow({ lot, ofVariety }: { lot: SeedLot; ofVariety?: boole
       value={String(seedYear(lot) ?? '')}
       valueDetail={old && lot.quantity !== 0 ? 'Test germination' : null}
       leading={!ofVariety && <TomatoMark color={lot.fruitColor} size={32} />}
-      onPress={() => router.push(`/seed-lot?id=${lot.id}`)}
+      onPress={() => router.navigate(`/seed-lot?id=${lot.id}`)}
     />
   );
 }
@@ -49,7 +49,7 @@ export function SeedBoxScreen(): ReactElement {
           kind="primary"
           label="Add seed lot"
           icon={Plus}
-          onPress={() => edit(() => router.push('/seed-lot'))}
+          onPress={() => edit(() => router.navigate('/seed-lot'))}
         />
       }
     >

@@ -30,7 +30,7 @@ export function SettingsScreen(): ReactElement {
   const { status } = useSubscriptionStatus();
   const used = useLive(storageUsed);
   const link = (title: string, path: string, detail?: string): ReactElement => (
-    <ListRow title={title} detail={detail} onPress={() => router.push(path)} />
+    <ListRow title={title} detail={detail} onPress={() => router.navigate(path)} />
   );
   return (
     <Screen wide title="Settings">

@@ -34,7 +34,7 @@ function SeasonsSheet({ season, onClose }: { season: Season; onClose: () => void
           icon={Plus}
           onPress={() => {
             onClose();
-            edit(() => router.push('/new-season'));
+            edit(() => router.navigate('/new-season'));
           }}
         />
       )}

@@ -16,8 +16,8 @@ export function TabScreen({ actions, ...props }: ScreenProps): ReactElement {
       actions={
         <>
           {actions}
-          <IconButton label="Recipes" icon={ChefHat} onPress={() => router.push('/recipes')} />
-          <IconButton label="Settings" icon={Settings} onPress={() => router.push('/settings')} />
+          <IconButton label="Recipes" icon={ChefHat} onPress={() => router.navigate('/recipes')} />
+          <IconButton label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
         </>
       }
     />

@@ -28,7 +28,7 @@ export function useEdit(season?: Pick<Season, 'id' | 'name' | 'status'> | null):
   }
 
   return (begin) => {
-    if (!canAdd(held, journal.today())) router.push('/subscribe');
+    if (!canAdd(held, journal.today())) router.navigate('/subscribe');
     else if (season?.status === 'archived') void reopenThen(season.id, season.name, begin);
     else begin();
   };

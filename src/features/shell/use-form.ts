@@ -98,15 +98,15 @@ export function useForm<Values extends object, Saved>(options: FormOptions<Value
     attempts.current.busy = false;
     setRefused({ ...outcome.refusal, attempt: attempts.current.count });
     if (outcome.refusal.fields) AccessibilityInfo.announceForAccessibility(outcome.refusal.message);
-    if (outcome.refusal.kind === 'accessClosed') router.push('/subscribe');
+    if (outcome.refusal.kind === 'accessClosed') router.navigate('/subscribe');
   }
 
   const errors = (refused?.fields ?? {}) as Form<Values>['errors'];
   const blamed = Object.keys(refused?.fields ?? {}).filter((name) => name in values);
-  const submit = (): void => (locked ? router.push('/subscribe') : void save());
+  const submit = (): void => (locked ? router.navigate('/subscribe') : void save());
 
   function set(change: Parameters<Form<Values>['set']>[0]): void {
-    if (locked) return router.push('/subscribe');
+    if (locked) return router.navigate('/subscribe');
     const changesTo = (current: Values): Partial<Values> =>
       typeof change === 'function' ? change(current) : change;
     setValues((current) => ({ ...current, ...changesTo(current) }));

@@ -29,7 +29,7 @@ export function useRun(): Run {
     const outcome = await journal.run(command, input);
     if (outcome.ok) {
       if (undoable) toastWithUndo(journal, undoable, outcome.before);
-    } else if (outcome.refusal.kind === 'accessClosed') router.push('/subscribe');
+    } else if (outcome.refusal.kind === 'accessClosed') router.navigate('/subscribe');
     else toast(outcome.refusal.message);
     return outcome;
   };

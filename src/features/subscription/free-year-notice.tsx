@@ -26,7 +26,7 @@ export function FreeYearNotice(): ReactElement | null {
       message={`Your free year has ${countOf(left, 'day')} left. Your records stay yours to view and export either way.`}
     >
       <Row wrap>
-        <Button label="See the subscription" onPress={() => router.push('/subscribe')} />
+        <Button label="See the subscription" onPress={() => router.navigate('/subscribe')} />
         <Button
           kind="quiet"
           label="Got it"

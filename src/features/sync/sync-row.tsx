@@ -23,5 +23,5 @@ export function useSyncStatus(): string {
 }
 
 export function SyncRow(): ReactElement {
-  return <ListRow title="Sync" detail={useSyncStatus()} onPress={() => router.push('/sync')} />;
+  return <ListRow title="Sync" detail={useSyncStatus()} onPress={() => router.navigate('/sync')} />;
 }

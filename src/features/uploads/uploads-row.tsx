@@ -21,7 +21,7 @@ export function UploadsRow(): ReactElement {
     <ListRow
       title="Photo and audio uploads"
       detail={summary && uploadStatus(summary)}
-      onPress={() => router.push('/uploads')}
+      onPress={() => router.navigate('/uploads')}
     />
   );
 }

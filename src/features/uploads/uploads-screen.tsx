@@ -93,7 +93,7 @@ export function UploadsScreen(): ReactElement | null {
       )}
       {mediaAddress() && !remote && (
         <Notice message="Uploads start once sync is working, because their key is kept in your own cloud.">
-          <Button label="Go to Sync" onPress={() => router.push('/sync')} />
+          <Button label="Go to Sync" onPress={() => router.navigate('/sync')} />
         </Notice>
       )}
       <SomeRows

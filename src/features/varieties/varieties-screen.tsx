@@ -44,14 +44,14 @@ export function VarietiesScreen(): ReactElement {
       scroll={false}
       footer={
         <Row wrap>
-          <Button grow label="Seed box" icon={Bean} onPress={() => router.push('/seeds')} />
+          <Button grow label="Seed box" icon={Bean} onPress={() => router.navigate('/seeds')} />
           {!none && (
             <Button
               grow
               kind="primary"
               label="Grow again"
               icon={Repeat}
-              onPress={() => router.push('/grow-again')}
+              onPress={() => router.navigate('/grow-again')}
             />
           )}
         </Row>
@@ -98,7 +98,7 @@ export function VarietiesScreen(): ReactElement {
               }
               value={seasons === 0 ? null : weigh(grams)}
               leading={<TomatoMark color={fruitColor} />}
-              onPress={() => router.push(`/variety/${id}`)}
+              onPress={() => router.navigate(`/variety/${id}`)}
             />
           )}
         />

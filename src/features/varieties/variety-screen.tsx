@@ -40,7 +40,7 @@ function SeedInventory({ varietyId }: { varietyId: string }): ReactElement {
         <Button
           kind="quiet"
           label="Add seed lot"
-          onPress={() => edit(() => router.push(`/seed-lot?varietyId=${varietyId}`))}
+          onPress={() => edit(() => router.navigate(`/seed-lot?varietyId=${varietyId}`))}
         />
       }
     >
@@ -89,7 +89,7 @@ function VarietyDetail({ variety, verdict, lifetime, seasons }: VarietyHistory):
           <IconButton
             label="Edit variety"
             icon={Pencil}
-            onPress={() => edit(() => router.push(`/variety/${id}/edit`))}
+            onPress={() => edit(() => router.navigate(`/variety/${id}/edit`))}
           />
           <DeleteButton what="variety" command={deleteVariety} id={id} />
         </>
@@ -138,7 +138,7 @@ function VarietyDetail({ variety, verdict, lifetime, seasons }: VarietyHistory):
                       key={season.seasonId}
                       item={season}
                       figures={[plants, weight, perPlant, fruit, averageFruit, maturity]}
-                      onPress={() => router.push(`/season/${season.seasonId}`)}
+                      onPress={() => router.navigate(`/season/${season.seasonId}`)}
                     />
                   )}
                 />

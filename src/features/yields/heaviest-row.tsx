@@ -16,7 +16,7 @@ export function HeaviestRow({ harvest, rank }: { harvest: LoggedHarvest; rank: n
       detail={pickedAt(harvest)}
       value={weigh(harvest.heaviestFruitG)}
       leading={<TomatoMark color={harvest.fruitColor} size={32} />}
-      onPress={() => router.push(`/harvest/${harvest.id}`)}
+      onPress={() => router.navigate(`/harvest/${harvest.id}`)}
     />
   );
 }
