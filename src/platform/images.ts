@@ -1,10 +1,22 @@
 import { File } from 'expo-file-system';
-import type { ImagePickerOptions } from 'expo-image-picker';
+import type { ImagePickerAsset, ImagePickerOptions } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { Jpeg, PickedImage } from '@/core/media/photos';
 
 import { hasNativeModule, unavailable } from './native-module';
 import { discard, takeFile } from './temporary-file';
+
+function pickedImage({ uri, fileName, fileSize, exif }: ImagePickerAsset): PickedImage {
+  return {
+    uri,
+    name: fileName ?? 'This photo',
+    size: fileSize ?? new File(uri).size,
+    takenAt: async () => exif?.DateTimeOriginal as string | undefined,
+    // The picker's copy still says where it was taken. What Android can't type, it gives uncopied.
+    release: () => void (uri.startsWith('file:') && discard(new File(uri))),
+  };
+}
 
 /** The system's library picker asks for no permission, but a device's policy can still refuse it. */
 export async function pickImages(
@@ -20,18 +32,18 @@ export async function pickImages(
     const { assets } = await (source === 'camera'
       ? launchCameraAsync(options)
       : launchImageLibraryAsync({ ...options, allowsMultipleSelection: limit > 1, selectionLimit: limit }));
-    return (assets ?? []).map(({ uri, fileName, fileSize, exif }) => ({
-      uri,
-      name: fileName ?? 'This photo',
-      size: fileSize ?? new File(uri).size,
-      takenAt: async () => exif?.DateTimeOriginal as string | undefined,
-      // The picker's copy still says where it was taken. What Android can't type, it gives uncopied.
-      release: () => void (uri.startsWith('file:') && discard(new File(uri))),
-    }));
+    return (assets ?? []).map(pickedImage);
   } catch (error) {
     if (/permission/i.test(String((error as { code?: string }).code))) return 'denied';
     throw error;
   }
+}
+
+/** What a picker came back with after Android had ended the app. It is given once. */
+export async function interruptedImages(): Promise<PickedImage[]> {
+  if (Platform.OS !== 'android' || !hasNativeModule('ExponentImagePicker')) return [];
+  const result = await (await import('expo-image-picker')).getPendingResultAsync();
+  return result && 'assets' in result ? (result.assets ?? []).map(pickedImage) : [];
 }
 
 /** Draws the image afresh, upright and within each size in turn, which leaves all of its metadata behind. */

@@ -27,6 +27,9 @@ export async function pickImages(
   });
 }
 
+/** A browser keeps nothing of a picker whose page has gone. */
+export const interruptedImages = async (): Promise<PickedImage[]> => [];
+
 export async function encodeJpegs(uri: string, longSides: readonly number[]): Promise<Jpeg[]> {
   const image = Object.assign(new Image(), { src: uri });
   await image.decode();

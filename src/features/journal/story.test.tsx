@@ -127,6 +127,16 @@ async function addPhoto() {
   await tap('Take a photo');
 }
 
+if (Platform.OS === 'android')
+  test('a photo that was taken while Android had ended the app goes to the season’s gallery', async () => {
+    device.interruptedPhoto = true;
+    await twoPlants(await phoneJournal());
+    await launch();
+    await tap('Show');
+    expect(await see('2026 · 1 photo')).toBeTruthy();
+    expect(filesIn('cache')).toEqual([]);
+  });
+
 test('a photo is never decoded whole, and leaves no bitmap or copy behind', async () => {
   await addPhoto();
   await seeLabel('Remove photo 1');

@@ -3,40 +3,17 @@ import Images from 'lucide-react-native/icons/images';
 import { type ReactElement, useState } from 'react';
 
 import { countOf } from '@/core/domain/numbers';
-import { messageOf, refusalOf, refuse, Refused } from '@/core/domain/refusal';
-import { thumbnailFileName } from '@/core/media/files';
-import { dayTaken, MAX_PHOTO_BYTES, PHOTO_SIDE, type PickedImage, THUMBNAIL_SIDE } from '@/core/media/photos';
-import { type NewMedia, storeMedia } from '@/core/media/store-media';
-import { encodeJpegs, pickImages } from '@/platform/images';
-import { sha256 } from '@/platform/sha256';
+import { messageOf, refusalOf, Refused } from '@/core/domain/refusal';
+import type { NewMedia } from '@/core/media/store-media';
+import { pickImages } from '@/platform/images';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Progress } from '@/ui/progress';
 import { Sheet } from '@/ui/sheet';
 
 import { type Permission, PermissionNotice } from '../shell/permission-notice';
-import { type Services, useServices } from '../shell/services';
-
-async function keepPhoto({ journal, files }: Services, image: PickedImage): Promise<NewMedia> {
-  if (image.size > MAX_PHOTO_BYTES) refuse(`${image.name} is larger than 50 MB.`);
-  const [photo, thumbnail] = await encodeJpegs(image.uri, [PHOTO_SIDE, THUMBNAIL_SIDE]).catch(
-    (error: unknown) => {
-      // Neither is the picture's fault.
-      if (error instanceof Refused || (error as { code?: string }).code === 'ERR_IMAGE_WRITE_FAILED')
-        throw error;
-      refuse(
-        /\.hei[cf]$/i.test(image.name)
-          ? `${image.name} is a HEIC photo, which can’t be read here. Save it as a JPEG first.`
-          : `${image.name} isn’t a picture that can be read.`,
-      );
-    },
-  );
-  const { bytes, width, height } = photo!;
-  const id = journal.newId();
-  const date = dayTaken(await image.takenAt().catch(() => undefined), journal.today());
-  await files.write(thumbnailFileName(id), thumbnail!.bytes);
-  return storeMedia(files, sha256, bytes, { id, kind: 'photo', format: 'jpg', date, width, height });
-}
+import { useServices } from '../shell/services';
+import { keepPhoto } from './keep-photo';
 
 interface Request {
   title: string;

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { watchForUpdates } from '@/platform/updates';
 import { toast } from '@/ui/toast';
 
+import { PhotoRescue } from '../photos/photo-rescue';
 import { BillingRunner } from '../subscription/billing-runner';
 import { SyncRunner } from '../sync/sync-runner';
 import { UploadRunner } from '../uploads/upload-runner';
@@ -25,6 +26,7 @@ export function Background(): ReactElement | null {
       <SyncRunner />
       <UploadRunner />
       <BillingRunner />
+      <PhotoRescue />
     </>
   );
 }

@@ -13,6 +13,8 @@ function newDevice() {
     missing: new Set(),
     /** What the next picker returns. */
     picked: null,
+    /** A photo was taken while Android had ended the app. */
+    interruptedPhoto: false,
     shared: [],
     keychain: new Map(),
     networkListeners: new Set(),

@@ -15,6 +15,11 @@ jest.mock('expo-image-picker', () => {
   return {
     requestCameraPermissionsAsync: async () => ({ granted: !mockDevice.denied.has('camera') }),
     launchCameraAsync: photo,
+    async getPendingResultAsync() {
+      if (!mockDevice.interruptedPhoto) return null;
+      mockDevice.interruptedPhoto = false;
+      return photo();
+    },
     launchImageLibraryAsync: () =>
       mockDevice.denied.has('library')
         ? Promise.reject({ code: 'ERR_MISSING_PHOTO_LIBRARY_PERMISSION' })
