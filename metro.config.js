@@ -1,6 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+// The default leaves one of two cores idle.
+config.maxWorkers = Math.max(2, config.maxWorkers);
 // SQLite on the web is a WebAssembly file.
 config.resolver.assetExts.push('wasm');
 config.resolver.blockList = [
