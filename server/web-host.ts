@@ -3,7 +3,7 @@ import { Hono } from 'hono';
 
 // Connections are left open, because the grower chooses the WebDAV server and the operator the bucket.
 const POLICY =
-  "script-src 'self' 'wasm-unsafe-eval'; object-src 'none'; base-uri 'self'; frame-ancestors 'self'";
+  "script-src 'self' 'wasm-unsafe-eval'; object-src 'none'; base-uri 'none'; frame-ancestors 'self'";
 
 /** Serves the web build. An address with no file behind it is a screen, and gets the app's page. */
 export function webHost(root: string): Hono {
