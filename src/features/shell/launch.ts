@@ -13,17 +13,25 @@ export interface Opened {
   queries: QueryClient;
 }
 
-/** Opens a journal and reads all that the first screen shows, so that the screen is drawn once. */
-export async function launch(isSample: boolean): Promise<Opened> {
-  const services = await openServices(isSample);
-  const { journal } = services;
-  const queries = createQueryClient(journal);
+async function readFirstScreen({ services: { journal }, queries }: Opened): Promise<void> {
   const read = readerOf(queries, journal.db);
   await loadPreferences(journal);
   const held = await read(standing);
   const season = selectedSeason(held, usePreferences.getState().seasonId);
   if (season) await read(garden, season.id);
-  return { services, queries };
+}
+
+/** Opens a journal and reads all that the first screen shows, so that the screen is drawn once. */
+export async function launch(isSample: boolean): Promise<Opened> {
+  const services = await openServices(isSample);
+  const opened = { services, queries: createQueryClient(services.journal) };
+  try {
+    await readFirstScreen(opened);
+    return opened;
+  } catch (error) {
+    await close(opened);
+    throw error;
+  }
 }
 
 export function close({ services, queries }: Opened): Promise<void> {
