@@ -66,7 +66,6 @@ const useStyles = themedStyles((colors) => ({
   whole: { width: '100%' },
   line: { flexDirection: 'row', alignItems: 'center' },
   name: { width: '20%' },
-  shrink: { flexShrink: 1 },
   rest: { flex: 1 },
   underFigures: { marginLeft: '20%', paddingLeft: space.xs },
 }));
@@ -103,9 +102,7 @@ export function FigureRow<Item extends { name: string }>({
     <Column gap="xs" style={oneLine && styles.line}>
       <Row style={oneLine && styles.name}>
         {leading}
-        <Text variant="strong" style={styles.shrink}>
-          {item.name}
-        </Text>
+        <Text variant="strong">{item.name}</Text>
       </Row>
       <View style={[styles.cells, oneLine && styles.rest]}>
         {cells.map((cell) => (

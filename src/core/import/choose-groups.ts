@@ -24,19 +24,18 @@ export function chooseGroups(
   const wanted = only && new Set(only.map(foldName));
   const byCrop = entries.some(({ cells }) => !isBlank(cells.crop));
   const names = byCrop ? [] : [...new Set(entries.map(({ cells }) => cells.variety))];
-  const others = names.filter((name) => !isTomato(name));
-  // As in "Tomato - Roma" and "Lettuce mix", where each name begins with its crop.
-  const cropsLead = names.map(firstWord).some(isPlainTomato) && others.map(firstWord).some(isCrop);
-  const hasOtherCrops = cropsLead || others.some(namesCrop);
+  // Beside "Tomato - Roma", a name that begins with a crop is that crop, as "Lettuce mix" is.
+  const cropsLead = names.map(firstWord).some(isPlainTomato);
+  const readsAsCrop = (name: Cell | undefined): boolean =>
+    namesCrop(name) || (cropsLead && isCrop(firstWord(name)));
+  const hasOtherCrops = names.some((name) => readsAsCrop(name) && !isTomato(name));
   const namesAreCrops = names.some(isTomato) && (wide || hasOtherCrops);
   // Beside "Tomatoes" and "Beans", an unknown name is a crop. Beside "Cherry tomatoes", it may well be a variety.
   const allAreCrops = byCrop || (hasOtherCrops && names.some(isPlainTomato));
   const tomato = once(
     (name: string) =>
       isTomato(name) ||
-      (allAreCrops
-        ? (wide || !byCrop) && isTomatoType(name)
-        : !namesAreCrops || !(namesCrop(name) || (cropsLead && isCrop(firstWord(name))))),
+      (allAreCrops ? (wide || !byCrop) && isTomatoType(name) : !namesAreCrops || !readsAsCrop(name)),
   );
   const groups = new Map<string, Group>();
   const taken = entries.flatMap((entry) => {
